@@ -1,0 +1,23 @@
+import { array, object } from 'yup';
+import { choice, email, flag, id } from './fields.js';
+import { MAX_COUNT } from './limits.js';
+import { ROLES } from './roles.js';
+
+const role = () => choice(ROLES, 'Choose a role.');
+
+export const inviteSchema = object({
+  email: email().required('Enter their e-mail address.'),
+  role: role(),
+});
+
+export const accessChangesSchema = object({
+  role: role().optional(),
+  active: flag(),
+  siteScope: array(id().required('Choose sites from the list.'))
+    .typeError('Choose sites from the list.')
+    .max(
+      MAX_COUNT.sitesInScope,
+      `Choose at most ${MAX_COUNT.sitesInScope} sites.`,
+    )
+    .nullable(),
+});
