@@ -1,0 +1,39 @@
+import { serve } from '@zonebook/server/server';
+import express from 'express';
+import { calendarRoutes } from './calendar.js';
+import { oauthRoutes } from './oauth.js';
+
+/** One Google account on loopback: consent, tokens and Calendar, errors included. */
+export async function startFakeGoogle() {
+  const google = {
+    /** Calendar id → event id → event. A deleted event stays, as "cancelled". */
+    calendars: new Map(),
+    refreshTokens: new Set(),
+    /** Set to a status, such as 503, to make Calendar refuse every call. */
+    outage: null,
+    /** Set to make Calendar do what it is asked, and then answer 502. */
+    losesReplies: false,
+    eventsIn: calendarId =>
+      [...google.calendars.get(calendarId).values()].filter(
+        event => event.status !== 'cancelled',
+      ),
+  };
+
+  const routes = express()
+    .use(oauthRoutes(google))
+    .use('/calendar/v3', calendarRoutes(google));
+  const { port, stop } = await serve(routes, { host: '127.0.0.1', port: 0 });
+  const url = `http://127.0.0.1:${port}`;
+
+  return Object.assign(google, {
+    addresses: {
+      rootUrl: url,
+      endpoints: {
+        oauth2AuthBaseUrl: `${url}/o/oauth2/v2/auth`,
+        oauth2TokenUrl: `${url}/token`,
+        oauth2RevokeUrl: `${url}/revoke`,
+      },
+    },
+    stop,
+  });
+}

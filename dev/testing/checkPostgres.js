@@ -1,0 +1,1 @@
+export { exitUnlessPostgresAnswers as default } from '../database.js';

@@ -1,0 +1,82 @@
+import {
+  attachmentTitle,
+  attachmentWords,
+  refusalOf,
+} from '@zonebook/domain/attachments';
+import { foldForSearch } from '@zonebook/domain/search';
+import { eq } from 'drizzle-orm';
+import { requireAttachment } from '../../access/records.js';
+import { attachments } from '../../db/schema/attachments.js';
+import { conflict, invalid } from '../../http/errors.js';
+import {
+  changesBetween,
+  lockTechnicalFile,
+  recordEdit,
+} from '../history/recordEdit.js';
+import { getAttachment } from './readAttachments.js';
+
+async function lockLatestVersion(tx, member, id) {
+  const { systemId } = await requireAttachment(tx, member, id);
+  await lockTechnicalFile(tx, systemId);
+
+  const attachment = await requireAttachment(tx, member, id);
+  if (attachment.replacedAt)
+    throw conflict(
+      'old_version',
+      'This is an old version. Change the current one.',
+    );
+
+  return attachment;
+}
+
+const editOf = attachment => ({
+  systemId: attachment.systemId,
+  subject: attachment.kind,
+  name: attachmentTitle(attachment),
+});
+
+export async function updateAttachment({ db, clock }, member, id, fields) {
+  await db.transaction(async tx => {
+    const before = await lockLatestVersion(tx, member, id);
+    const after = { ...before, ...fields };
+    const changes = changesBetween(before, fields);
+    if (changes.length === 0) return;
+
+    const refusal = refusalOf(after);
+    if (refusal) throw invalid({ kind: refusal.message });
+
+    await tx
+      .update(attachments)
+      .set({ ...fields, searchText: foldForSearch(attachmentWords(after)) })
+      .where(eq(attachments.id, id));
+    await recordEdit(tx, member, {
+      ...editOf(after),
+      at: clock.now(),
+      action: 'changed',
+      changes,
+    });
+  });
+
+  return getAttachment(db, member, id);
+}
+
+/** Earlier versions go with it, so that an outdated plan never becomes current again. */
+export async function setWithdrawn({ db, clock }, member, id, isWithdrawn) {
+  await db.transaction(async tx => {
+    const attachment = await lockLatestVersion(tx, member, id);
+    if (Boolean(attachment.withdrawnAt) === isWithdrawn) return;
+
+    const at = clock.now();
+    await tx
+      .update(attachments)
+      .set({ withdrawnAt: isWithdrawn ? at : null })
+      .where(eq(attachments.firstVersionId, attachment.firstVersionId));
+    await recordEdit(tx, member, {
+      ...editOf(attachment),
+      at,
+      action: isWithdrawn ? 'withdrawn' : 'restored',
+    });
+  });
+
+  return getAttachment(db, member, id);
+}

@@ -1,0 +1,54 @@
+import { promisify } from 'node:util';
+import { formatBytes } from '@zonebook/domain/words';
+import multer from 'multer';
+import { ApiError, tooLarge } from '../../http/errors.js';
+
+const MAX_FIELDS = 20;
+const MAX_FIELD_BYTES = 8192;
+
+/**
+ * Reads a multipart form, streaming its `file` to disk, and calls `use(fields, received)`.
+ * What `use` does not keep is gone by the time this returns.
+ */
+export async function receiveForm({ storage, req, maxBytes }, use) {
+  const overLimit = tooLarge(
+    `This file is over the limit of ${formatBytes(maxBytes)}.`,
+  );
+  if (req.get('Content-Length') > maxBytes + MAX_FIELDS * MAX_FIELD_BYTES)
+    throw overLimit;
+
+  const readForm = multer({
+    limits: {
+      fileSize: maxBytes,
+      files: 1,
+      fields: MAX_FIELDS,
+      fieldSize: MAX_FIELD_BYTES,
+    },
+    storage: {
+      _handleFile: (_req, file, done) =>
+        storage
+          .receive(file.stream)
+          .then(received => done(null, received), done),
+      _removeFile: (_req, received, done) =>
+        storage.discard(received).then(() => done(null), done),
+    },
+  }).single('file');
+
+  try {
+    await promisify(readForm)(req, req.res);
+  } catch (error) {
+    if (error.code === 'LIMIT_FILE_SIZE') throw overLimit;
+    if (error.syscall) throw error;
+    throw new ApiError(
+      400,
+      'malformed',
+      'Send a whole multipart form: its fields, then one part named file.',
+    );
+  }
+
+  try {
+    return await use(req.body, req.file);
+  } finally {
+    if (req.file) await storage.discard(req.file);
+  }
+}

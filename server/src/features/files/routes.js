@@ -1,0 +1,28 @@
+import { fileSizeSchema } from '@zonebook/domain/attachments';
+import { ROLES } from '@zonebook/domain/roles';
+import { Router } from 'express';
+import { allow } from '../../http/allow.js';
+import { parse } from '../../http/parse.js';
+import { findFile } from './findFile.js';
+
+export function fileRoutes({ db, storage }) {
+  const router = Router();
+
+  router.get('/files/:key', allow(ROLES), async (req, res) => {
+    const { size } = parse(fileSizeSchema, req.query);
+    const file = await findFile(db, req.member, req.params.key, size);
+
+    res
+      .vary('Authorization')
+      .download(storage.pathOf(file.key), file.fileName, {
+        dotfiles: 'allow',
+        headers: {
+          'Content-Type': file.mime,
+          'Cache-Control': 'private, max-age=3600, no-transform',
+          'Content-Security-Policy': "default-src 'none'; sandbox",
+        },
+      });
+  });
+
+  return router;
+}

@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+import { addAttachment } from '@zonebook/dev/testing/actions';
+import {
+  addSite,
+  givenCompany,
+  givenIntervention,
+  givenMember,
+  givenSite,
+  givenSystem,
+  siteInput,
+} from '@zonebook/dev/testing/given';
+import { storedIn } from '@zonebook/dev/testing/storage';
+import { server } from '@zonebook/dev/testing/testServer';
+
+const labelsSeenBy = async (member, query) =>
+  (await member.get('/sites', query)).body.items.map(site => site.label);
+
+test('a customer who wants SMS needs a mobile number', async () => {
+  const { manager } = await givenCompany();
+
+  const response = await manager.post(
+    '/sites',
+    siteInput({ customer: { notifyBy: 'sms' } }),
+  );
+
+  expect(response.body.error.fields).toEqual({
+    'customer.mobile': 'Enter a mobile number to notify by SMS.',
+  });
+});
+
+test('an edit cannot remove the contact that notices need', async () => {
+  const { manager, site } = await givenSite();
+
+  const response = await manager.patch(`/sites/${site.id}`, {
+    customer: { email: '' },
+  });
+
+  expect(response.status).toBe(422);
+});
+
+test('a second site can share a customer', async () => {
+  const { manager, site } = await givenSite();
+
+  await manager.post('/sites', {
+    ...siteInput(),
+    customer: undefined,
+    customerId: site.customerId,
+  });
+
+  expect((await manager.get('/customers')).body.items).toHaveLength(1);
+});
+
+test('a site sent twice is added once', async () => {
+  const { manager } = await givenCompany();
+  const id = randomUUID();
+
+  await Promise.all([addSite(manager, { id }), addSite(manager, { id })]);
+
+  expect(await labelsSeenBy(manager)).toHaveLength(1);
+});
+
+test('a scoped manager gains the sites they create', async () => {
+  const { company } = await givenSite();
+  const scoped = await givenMember(company, 'manager', { siteScope: [] });
+
+  await addSite(scoped, { label: 'Mill Lane Depot' });
+
+  expect(await labelsSeenBy(scoped)).toEqual(['Mill Lane Depot']);
+});
+
+test('deleting a site with no interventions removes its files', async () => {
+  const { manager, site, system } = await givenSystem();
+  await addAttachment(manager, system);
+  await server.runJobs();
+
+  await manager.delete(`/sites/${site.id}`);
+  await server.runJobs();
+
+  expect(await storedIn('files')).toEqual([]);
+});
+
+test('a site with an intervention is archived, not deleted', async () => {
+  const { manager, site } = await givenIntervention();
+
+  await manager.delete(`/sites/${site.id}`);
+
+  expect([
+    await labelsSeenBy(manager),
+    await labelsSeenBy(manager, { archived: true }),
+  ]).toEqual([[], [site.label]]);
+});
+
+test('an archived site can be restored', async () => {
+  const { manager, site } = await givenSite({ site: { archived: true } });
+
+  await manager.patch(`/sites/${site.id}`, { archived: false });
+
+  expect(await labelsSeenBy(manager)).toEqual([site.label]);
+});

@@ -1,0 +1,33 @@
+import { MAX_BYTES } from '@zonebook/domain/limits';
+import express from 'express';
+import { ValidationError } from 'yup';
+import { invalid } from './errors.js';
+
+// A key such as "toString" would break the objects that yup casts.
+const isUsableKey = key => !(key in Object.prototype);
+
+export const readJson = express.json({
+  limit: MAX_BYTES.jsonBody,
+  reviver: (key, value) => (isUsableKey(key) ? value : undefined),
+});
+
+/** Gives the input as the schema cleans it, without unknown fields, or throws a 422. */
+export function parse(schema, input = {}) {
+  if (Array.isArray(input)) throw invalid({ body: 'Send a JSON object.' });
+
+  const entries = Object.entries(input).filter(([key]) => isUsableKey(key));
+
+  try {
+    return schema.validateSync(Object.fromEntries(entries), {
+      abortEarly: false,
+      stripUnknown: true,
+      disableStackTrace: true,
+    });
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+
+    const fields = {};
+    for (const { path, message } of error.inner) fields[path] ??= message;
+    throw invalid(fields);
+  }
+}

@@ -1,0 +1,112 @@
+// Runs on a worker thread.
+import { readFile } from 'node:fs/promises';
+import { PDFiumLibrary } from '@hyzyla/pdfium';
+import { PDF } from '@zonebook/domain/fileTypes';
+import { MAX_PIXELS } from '@zonebook/domain/limits';
+import decodeHeic from 'heic-decode';
+import sharp from 'sharp';
+import { RENDITIONS } from './renditions.js';
+
+// Phones cannot all show a TIFF, so its preview must be sharp enough to read a plan.
+const TIFF_PREVIEW_EDGE = 4096;
+const LOGO_BOX = { width: 1000, height: 300 };
+
+let pdfium;
+
+// Each file is read once, so the cache would only hold memory.
+sharp.cache(false);
+
+const fromPixels = ({ data, width, height, channels = 4 }) =>
+  sharp(data, { raw: { width, height, channels } });
+
+const within = (width, height = width) => ({
+  width,
+  height,
+  fit: 'inside',
+  withoutEnlargement: true,
+});
+
+async function openFirstPage(bytes) {
+  pdfium ??= await PDFiumLibrary.init();
+  const document = await pdfium.loadDocument(bytes);
+
+  try {
+    const page = document.getPage(0);
+    const { originalWidth, originalHeight } = page.getOriginalSize();
+    const scale =
+      RENDITIONS.preview.longEdge / Math.max(originalWidth, originalHeight);
+
+    return fromPixels(await page.render({ scale, render: 'bitmap' }));
+  } finally {
+    document.destroy();
+  }
+}
+
+async function openHeic(buffer) {
+  const images = await decodeHeic.all({ buffer });
+
+  try {
+    const [image] = images;
+    if (image.width * image.height > MAX_PIXELS.previewSource) {
+      throw new Error('The image is past the pixel limit.');
+    }
+    return fromPixels(await image.decode());
+  } finally {
+    images.dispose();
+  }
+}
+
+async function openUpright({ path, mime }) {
+  if (mime === PDF) return openFirstPage(await readFile(path));
+  if (mime.startsWith('image/hei')) return openHeic(await readFile(path));
+
+  return sharp(path, {
+    limitInputPixels: MAX_PIXELS.previewSource,
+    failOn: 'error',
+  }).autoOrient();
+}
+
+/** Gives each of RENDITIONS. sharp writes sRGB and leaves out EXIF, GPS included. */
+export async function makeRenditions(file) {
+  const { preview, ...smaller } = RENDITIONS;
+  const previewEdge =
+    file.mime === 'image/tiff' ? TIFF_PREVIEW_EDGE : preview.longEdge;
+
+  const source = await openUpright(file);
+  const { data, info } = await source
+    .resize(within(previewEdge))
+    .flatten({ background: 'white' })
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const pixels = { data, ...info };
+
+  const renditions = {
+    preview: await fromPixels(pixels)
+      .jpeg({ quality: preview.quality })
+      .toBuffer(),
+  };
+  for (const [name, { longEdge, quality }] of Object.entries(smaller)) {
+    renditions[name] = await fromPixels(pixels)
+      .resize(within(longEdge))
+      .jpeg({ quality, mozjpeg: true })
+      .toBuffer();
+  }
+  return renditions;
+}
+
+export async function makeLogo(file) {
+  const source = await openUpright(file);
+
+  return source
+    .resize(within(LOGO_BOX.width, LOGO_BOX.height))
+    .toColourspace('srgb')
+    .png()
+    .toBuffer();
+}
+
+export async function pictureFirstPage(pdfBytes) {
+  const page = await openFirstPage(pdfBytes);
+
+  return page.png().toBuffer();
+}
