@@ -55,6 +55,12 @@ const coordinate = (limit, name, otherField) =>
     { min: -limit, max: limit },
     `Enter a ${name} from -${limit} to ${limit}.`,
   )
+    // Many keypads offer a decimal comma.
+    .transform((value, typed) =>
+      typeof typed === 'string' && typed.includes(',')
+        ? Number(typed.replace(',', '.'))
+        : value,
+    )
     .nullable()
     .test(
       'paired',

@@ -25,6 +25,15 @@ export const formatTime = (instant, timeZone) =>
 export const shiftDay = (day, count) =>
   format(addDays(new TZDate(new Date(day), 'UTC'), count), DAY_PATTERN);
 
+export const mondayOf = day => shiftDay(day, 1 - Number(formatDay(day, 'i')));
+
+/** The seven days, from Monday, of the week that holds `day`. */
+export function weekOf(day) {
+  const monday = mondayOf(day);
+
+  return Array.from({ length: 7 }, (_, index) => shiftDay(monday, index));
+}
+
 /** The instant at which the zone's clocks show `minutes` past midnight on `day`. */
 export function instantAt(day, minutes, timeZone) {
   const [year, month, date] = day.split('-').map(Number);
@@ -39,6 +48,12 @@ export function minutesOfDay(instant, timeZone) {
 
   return local.getHours() * 60 + local.getMinutes();
 }
+
+/** "09:05" for 545 minutes past midnight. */
+export const formatClock = minutes =>
+  [Math.floor(minutes / 60) % 24, minutes % 60]
+    .map(part => String(part).padStart(2, '0'))
+    .join(':');
 
 export const endOf = ({ start, durationMin }) => addMinutes(start, durationMin);
 

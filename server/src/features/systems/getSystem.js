@@ -23,6 +23,11 @@ export function loadSystems(db, member, condition) {
     .from(reports)
     .where(and(eq(reports.systemId, systems.id), isNotNull(reports.number)));
 
+  const lastZone = db
+    .select({ number: max(zones.number) })
+    .from(zones)
+    .where(eq(zones.systemId, systems.id));
+
   return db
     .select({
       id: systems.id,
@@ -34,6 +39,7 @@ export function loadSystems(db, member, condition) {
       installedOn: systems.installedOn,
       notes: systemNotesFor(member),
       lastVisitAt: sql`${lastVisit}`.mapWith(reports.submittedAt),
+      lastZoneNumber: sql`coalesce(${lastZone}, 0)`,
       ...systemCounts(db),
       site: { id: sites.id, label: sites.label, archived: sites.archived },
     })

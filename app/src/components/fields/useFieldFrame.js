@@ -1,0 +1,21 @@
+import { CORNER } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+
+/** The style of the outlined box that every field sits in. */
+export default function useFieldFrame({ hasError, isFocused }) {
+  const { colors } = useTheme();
+  const restingColor = isFocused ? colors.accent : colors.outline;
+
+  return {
+    minHeight: 48,
+    paddingLeft: 14,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    borderWidth: 1,
+    borderRadius: CORNER.field,
+    borderColor: hasError ? colors.danger : restingColor,
+    backgroundColor: colors.card,
+    boxShadow: isFocused ? `0 0 0 3px ${colors.accentTint}` : undefined,
+  };
+}

@@ -1,0 +1,86 @@
+import { STATUS_LABELS, STATUSES } from '@zonebook/domain/statuses';
+import { countOf } from '@zonebook/domain/words';
+import Chip from '../../../components/Chip';
+import ChipStrip from '../../../components/ChipStrip';
+import Row from '../../../components/Row';
+import { useSheet } from '../../../components/SheetHost';
+import useMenu from '../../../components/useMenu';
+import TechnicianPicker from '../../planning/components/TechnicianPicker';
+import BoardFigure from './BoardFigure';
+import PeriodPicker from './PeriodPicker';
+
+export default function BoardFilters({
+  filter: { status, period, technician },
+  counts = {},
+  onChange,
+}) {
+  const openSheet = useSheet();
+  const openMenu = useMenu();
+
+  const statusChoice = option => ({
+    selected: option === status,
+    onPress: () => onChange({ status: option }),
+  });
+
+  const chooseStatus = () =>
+    openMenu('Status', [
+      { title: 'Any status', ...statusChoice(undefined) },
+      ...STATUSES.map(option => ({
+        title: STATUS_LABELS[option],
+        detail: countOf(counts[option] ?? 0, 'intervention'),
+        ...statusChoice(option),
+      })),
+    ]);
+
+  async function choose(field, Picker, options) {
+    const chosen = await openSheet(Picker, options);
+    if (chosen) onChange({ [field]: chosen });
+  }
+
+  return (
+    <>
+      <Row gap={12} align="stretch">
+        <BoardFigure
+          label="To invoice"
+          icon="receipt-outline"
+          count={counts.completed}
+          {...statusChoice('completed')}
+        />
+        <BoardFigure
+          label="Invoiced"
+          icon="checkmark-done-outline"
+          count={counts.invoiced}
+          {...statusChoice('invoiced')}
+        />
+      </Row>
+      <ChipStrip>
+        <Chip
+          opensMenu
+          title={STATUS_LABELS[status] ?? 'Any status'}
+          selected={Boolean(status)}
+          onPress={chooseStatus}
+        />
+        <Chip
+          opensMenu
+          title={period.label}
+          selected={Boolean(period.from)}
+          onPress={() =>
+            choose('period', PeriodPicker, { title: 'Dates', current: period })
+          }
+        />
+        <Chip
+          opensMenu
+          title={technician.name}
+          selected={Boolean(technician.id)}
+          onPress={() =>
+            choose('technician', TechnicianPicker, {
+              title: 'Technician',
+              tall: true,
+              isFilter: true,
+            })
+          }
+        />
+      </ChipStrip>
+    </>
+  );
+}

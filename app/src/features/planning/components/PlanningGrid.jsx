@@ -1,0 +1,150 @@
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import {
+  columnWidthFor,
+  GRID_HEIGHT,
+  HOURS_WIDTH,
+  layOutBlocks,
+  MINUTE_HEIGHT,
+  tappedMinutes,
+} from '../geometry';
+import useDrag from '../hooks/useDrag';
+import ColumnHeads from './ColumnHeads';
+import { HourLabels, HourLines, NowLine } from './GridLines';
+import JobBlock from './JobBlock';
+import LiftedJob from './LiftedJob';
+
+const WORKING_DAY_STARTS = 7.5 * 60;
+const RIGHT_MARGIN = 12;
+
+/**
+ * Jobs in columns of `{ technicianId, day }`. `onOpen` must keep its identity, and so must
+ * `columns` and `jobs` while they are the same, so that a drag redraws no other job.
+ */
+export default function PlanningGrid({
+  columns,
+  jobs,
+  timeZone,
+  firstColumn,
+  onOpen,
+  onPressHead,
+  onTapSlot,
+  onDrop,
+}) {
+  const width = useWindowDimensions().width - HOURS_WIDTH;
+  const columnWidth = columnWidthFor(width - RIGHT_MARGIN, columns.length);
+  const gridWidth = columns.length * columnWidth + RIGHT_MARGIN;
+
+  const drag = useDrag({ columnWidth, columnCount: columns.length });
+  const { across, down, scrollX } = drag;
+  const [height, setHeight] = useState(0);
+  const [lifted, setLifted] = useState(null);
+  // Undefined while the finger is down, and null when the drag was called off.
+  const [landing, setLanding] = useState(undefined);
+
+  const blocks = useMemo(
+    () => layOutBlocks(jobs, { columns, columnWidth, timeZone }),
+    [jobs, columns, columnWidth, timeZone],
+  );
+
+  const settleDrop = useEffectEvent(async slot => {
+    const hasMoved =
+      slot && (slot.column !== lifted.column || slot.minutes !== lifted.from);
+
+    if (hasMoved) await onDrop(lifted.job, columns[slot.column], slot.minutes);
+  });
+
+  useEffect(() => {
+    if (landing === undefined) return;
+
+    settleDrop(landing).then(() => {
+      setLifted(null);
+      setLanding(undefined);
+    });
+  }, [landing]);
+
+  function measure({ nativeEvent: { layout } }) {
+    if (height === 0) {
+      down.current.scrollTo({
+        y: WORKING_DAY_STARTS * MINUTE_HEIGHT,
+        animated: false,
+      });
+      across.current.scrollTo({
+        x: firstColumn * columnWidth,
+        animated: false,
+      });
+    }
+    if (layout.height > 0) setHeight(layout.height);
+  }
+
+  const tapFreeSlot = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(10)
+    .onStart(({ x, y }) =>
+      onTapSlot(
+        columns[Math.floor(x / columnWidth)] ?? columns.at(-1),
+        tappedMinutes(y),
+      ),
+    );
+
+  return (
+    <>
+      <ColumnHeads
+        columns={columns}
+        columnWidth={columnWidth}
+        scrollX={scrollX}
+        onPress={onPressHead}
+      />
+      <Animated.ScrollView
+        ref={down}
+        scrollEnabled={!lifted}
+        onLayout={measure}
+        contentContainerStyle={styles.day}
+      >
+        <HourLabels />
+        <Animated.ScrollView
+          ref={across}
+          horizontal
+          scrollEnabled={!lifted}
+          bounces={false}
+          showsHorizontalScrollIndicator={false}
+        >
+          <View style={{ width: gridWidth }}>
+            <GestureDetector gesture={tapFreeSlot}>
+              <View collapsable={false} style={StyleSheet.absoluteFill}>
+                <HourLines />
+              </View>
+            </GestureDetector>
+            {blocks.map(block => (
+              <JobBlock
+                key={block.job.id + block.isContinued}
+                block={block}
+                drag={drag}
+                isLifted={block.job.id === lifted?.job.id}
+                onOpen={onOpen}
+                onLift={setLifted}
+                onRelease={setLanding}
+              />
+            ))}
+            <NowLine columns={columns} columnWidth={columnWidth} />
+            {lifted && (
+              <LiftedJob
+                block={lifted}
+                drag={drag}
+                columnWidth={columnWidth}
+                gridWidth={gridWidth}
+                viewport={{ width, height }}
+              />
+            )}
+          </View>
+        </Animated.ScrollView>
+      </Animated.ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { height: GRID_HEIGHT, flexDirection: 'row' },
+});

@@ -1,0 +1,109 @@
+import { DURATION_MINUTES } from '@zonebook/domain/limits';
+import {
+  dayOf,
+  endOf,
+  formatTime,
+  instantAt,
+  minutesOfDay,
+} from '@zonebook/domain/time';
+import { formatDuration } from '@zonebook/domain/words';
+import { useWatch } from 'react-hook-form';
+import Chip from '../../../components/Chip';
+import DaySelect from '../../../components/fields/DaySelect';
+import Labelled from '../../../components/fields/Labelled';
+import Select from '../../../components/fields/Select';
+import Stepper from '../../../components/fields/Stepper';
+import TimeSelect from '../../../components/fields/TimeSelect';
+import { itemsOf } from '../../../components/List';
+import Row from '../../../components/Row';
+import { useSheet } from '../../../components/SheetHost';
+import { useCompany } from '../../auth/hooks/useSession';
+import { useTechniciansQuery } from '../api/planningApi';
+import { SNAP_MINUTES } from '../geometry';
+import TechnicianPicker from './TechnicianPicker';
+import Column from '../../../components/Column';
+
+const USUAL_DURATIONS = [120, 240, 480];
+
+/** Who goes, when, and for how long. */
+export default function SlotFields({ form }) {
+  const { timeZone } = useCompany();
+  const openSheet = useSheet();
+  const [technicianId, start, durationMin] = useWatch({
+    control: form.control,
+    name: ['technicianId', 'start', 'durationMin'],
+  });
+  const technician = itemsOf(useTechniciansQuery())?.find(
+    ({ id }) => id === technicianId,
+  );
+
+  const [day, minutes] = [
+    dayOf(start, timeZone),
+    minutesOfDay(start, timeZone),
+  ];
+  const setStart = (...local) =>
+    form.change('start', instantAt(...local, timeZone).toISOString());
+  const setDuration = duration => form.change('durationMin', duration);
+
+  async function chooseTechnician() {
+    const chosen = await openSheet(TechnicianPicker, {
+      title: 'Choose a technician',
+      tall: true,
+    });
+    if (chosen) form.change('technicianId', chosen.id);
+  }
+
+  return (
+    <>
+      <Select
+        label="Technician"
+        icon="person-outline"
+        placeholder="Choose a technician"
+        text={technician?.name}
+        error={form.errors.technicianId?.message}
+        onPress={chooseTechnician}
+      />
+      <Row align="flex-start">
+        <DaySelect
+          label="Date"
+          value={day}
+          error={form.errors.start?.message}
+          grow
+          onChange={picked => setStart(picked, minutes)}
+        />
+        <Column style={{ minWidth: 128 }}>
+          <TimeSelect
+            label="Start"
+            value={minutes}
+            onChange={picked => setStart(day, picked)}
+          />
+        </Column>
+      </Row>
+      <Labelled
+        label="Duration"
+        hint={`Ends at ${formatTime(endOf({ start, durationMin }), timeZone)}.`}
+      >
+        <Row justify="space-between" wrap>
+          <Stepper
+            label="time"
+            value={durationMin}
+            {...DURATION_MINUTES}
+            step={SNAP_MINUTES}
+            format={formatDuration}
+            onChange={setDuration}
+          />
+          <Row gap={6}>
+            {USUAL_DURATIONS.map(usual => (
+              <Chip
+                key={usual}
+                title={formatDuration(usual)}
+                selected={usual === durationMin}
+                onPress={() => setDuration(usual)}
+              />
+            ))}
+          </Row>
+        </Row>
+      </Labelled>
+    </>
+  );
+}
