@@ -7,6 +7,7 @@ import { closeServices, createServices } from '@zonebook/server/services/index';
 import cors from 'cors';
 import express from 'express';
 import { createDatabaseIfMissing } from './database.js';
+import { inboxRoutes } from './inbox.js';
 import { createMovableClock } from './standIns/clock.js';
 import { startFakeGoogle } from './standIns/google/index.js';
 import { startMailSink } from './standIns/mailSink.js';
@@ -20,16 +21,21 @@ export async function startStack({
   host = '127.0.0.1',
   port = 0,
 }) {
-  const [mail, sms, google] = await Promise.all([
-    startMailSink(),
-    startSmsGateway(),
-    startFakeGoogle(),
-  ]);
-
   // The preview is served from another origin, which a phone never is.
   const site = express().use(cors({ exposedHeaders: '*', maxAge: 3600 }));
   const http = await serve(site, { host, port });
   const url = `http://${host}:${http.port}`;
+
+  const [mail, sms, google] = await Promise.all([
+    startMailSink(),
+    startSmsGateway(),
+    startFakeGoogle({ redirectUri: `${url}/calendar/callback` }),
+  ]);
+
+  // A web page cannot follow a redirect into the app's scheme, so the preview asks here.
+  site.get('/dev/consent', async (req, res) => {
+    res.json(await google.followConsent(new URL(req.url, url).search));
+  });
 
   const config = readConfig({
     DATABASE_URL: databaseUrl,
@@ -51,7 +57,7 @@ export async function startStack({
   await createDatabaseIfMissing(databaseUrl);
   await migrateDatabase(services.db);
   const api = createApi(services);
-  site.use(api);
+  site.use(inboxRoutes({ mail, sms }), api);
 
   async function stop() {
     await Promise.all([http.stop(), mail.stop(), sms.stop(), google.stop()]);

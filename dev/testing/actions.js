@@ -55,15 +55,11 @@ export const download = (member, path, query) =>
       buffer(response).then(bytes => done(null, bytes), done),
     );
 
-const redirectOf = async url =>
-  (await fetch(url, { redirect: 'manual' })).headers.get('Location');
-
 /** Follows Google's consent to where the app would take over. Gives `{ code, state }`. */
 export async function giveConsent(admin) {
   const { url } = await bodyOf(admin.post('/company/calendar/consent'));
-  const backInTheApp = await redirectOf(await redirectOf(url));
 
-  return Object.fromEntries(new URL(backInTheApp).searchParams);
+  return server.google.followConsent(new URL(url).search);
 }
 
 /** Gives a function that lists the live events in the company's calendar. */

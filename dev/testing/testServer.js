@@ -30,6 +30,13 @@ export const server = {
   },
 };
 
+/** Points `server`, and so every helper in this folder, at a running stack. */
+export function adoptStack(stack) {
+  const { db, clock } = stack.services;
+
+  Object.assign(server, stack, { db, clock });
+}
+
 /** Starts `server` on a throw-away database and storage folder. */
 export async function startTestServer() {
   const log = [];
@@ -38,9 +45,8 @@ export async function startTestServer() {
     storageDir: await mkdtemp(join(tmpdir(), 'zonebook-')),
     logger: createLogger({ destination: { write: line => log.push(line) } }),
   });
-  const { db, clock } = stack.services;
 
-  Object.assign(server, stack, { db, clock, log });
+  adoptStack({ ...stack, log });
 }
 
 export async function stopTestServer() {

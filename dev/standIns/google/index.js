@@ -3,9 +3,13 @@ import express from 'express';
 import { calendarRoutes } from './calendar.js';
 import { oauthRoutes } from './oauth.js';
 
+const redirectOf = async url =>
+  (await fetch(url, { redirect: 'manual' })).headers.get('Location');
+
 /** One Google account on loopback: consent, tokens and Calendar, errors included. */
-export async function startFakeGoogle() {
+export async function startFakeGoogle({ redirectUri }) {
   const google = {
+    redirectUri,
     /** Calendar id → event id → event. A deleted event stays, as "cancelled". */
     calendars: new Map(),
     refreshTokens: new Set(),
@@ -35,5 +39,14 @@ export async function startFakeGoogle() {
       },
     },
     stop,
+
+    /** Does what a phone's browser does with a consent address. Gives `{ code, state }`. */
+    async followConsent(search) {
+      const backInTheApp = await redirectOf(
+        await redirectOf(`${url}/o/oauth2/v2/auth${search}`),
+      );
+
+      return Object.fromEntries(new URL(backInTheApp).searchParams);
+    },
   });
 }

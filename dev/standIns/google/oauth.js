@@ -1,5 +1,4 @@
 import { hash, randomUUID } from 'node:crypto';
-import cors from 'cors';
 import express from 'express';
 
 const ACCESS_PREFIX = 'access-for-';
@@ -14,7 +13,10 @@ export function oauthRoutes(google) {
   const consents = new Map();
   const router = express.Router().use(express.urlencoded());
 
-  router.get('/o/oauth2/v2/auth', cors(), (req, res) => {
+  router.get('/o/oauth2/v2/auth', (req, res) => {
+    if (req.query.redirect_uri !== google.redirectUri)
+      return res.status(400).send('redirect_uri_mismatch');
+
     const code = `4/${randomUUID()}`;
     consents.set(code, req.query);
     res.redirect(
