@@ -1,3 +1,5 @@
+import { formatIncompletePhoneNumber } from 'libphonenumber-js';
+
 const KB = 1024;
 const MB = 1024 * KB;
 
@@ -32,3 +34,7 @@ export function initialsOf(name) {
 
   return firstLetters.slice(0, 2).join('').toUpperCase();
 }
+
+/** "+44 7700 900123" for "+447700900123". */
+export const formatPhone = number =>
+  number && formatIncompletePhoneNumber(number);

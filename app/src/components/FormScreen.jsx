@@ -18,6 +18,7 @@ export default function FormScreen({
   form,
   action,
   look,
+  notice,
   otherAction,
   children,
 }) {
@@ -42,6 +43,7 @@ export default function FormScreen({
       }
       footer={
         <>
+          {notice}
           <Banner message={form.failure} />
           <Button
             title={action}

@@ -7,7 +7,7 @@ let timer = null;
 export const location = {
   onPosition: null,
 
-  isGranted: async () => localStorage.getItem('locationGranted') === 'true',
+  isGranted: async () => localStorage.getItem('locationGranted') !== 'false',
 
   ask() {
     localStorage.setItem(

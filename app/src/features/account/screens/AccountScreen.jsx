@@ -1,5 +1,5 @@
 import { isManager, isTechnician, ROLE_LABELS } from '@zonebook/domain/roles';
-import { countOf, joinFacts } from '@zonebook/domain/words';
+import { countOf, formatPhone, joinFacts } from '@zonebook/domain/words';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../../components/Button';
 import Heading from '../../../components/Heading';
@@ -42,7 +42,7 @@ export default function AccountScreen({ navigation }) {
       <LeadCard
         eyebrow={ROLE_LABELS[member.role]}
         title={member.name}
-        detail={joinFacts(member.email, member.phone)}
+        detail={joinFacts(member.email, formatPhone(member.phone))}
       />
       <RowGroup>
         <ListRow

@@ -40,7 +40,7 @@ export default function CompanyScreen({ navigation }) {
         <ListRow
           icon="color-palette-outline"
           title="Company Settings"
-          detail="Branding, time zone and Google Calendar"
+          detail="Branding, time zone and calendar"
           onPress={() => navigation.navigate('CompanySettings')}
         />
       </RowGroup>

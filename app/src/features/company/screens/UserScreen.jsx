@@ -1,6 +1,6 @@
 import { coversSite, isTechnician } from '@zonebook/domain/roles';
 import { accessChangesSchema } from '@zonebook/domain/users';
-import { countOf, joinFacts } from '@zonebook/domain/words';
+import { countOf, formatPhone, joinFacts } from '@zonebook/domain/words';
 import { useWatch } from 'react-hook-form';
 import Banner from '../../../components/Banner';
 import SwitchRow from '../../../components/fields/SwitchRow';
@@ -47,13 +47,13 @@ function AccessForm({ user, onSaved }) {
     <FormScreen
       form={form}
       action="Save"
-      otherAction={<Banner tone="warning" icon="warning" message={warning} />}
+      notice={<Banner tone="warning" icon="warning" message={warning} />}
     >
       <RowGroup>
         <ListRow
           leading={<Tile name={user.name} />}
           title={user.name}
-          detail={joinFacts(user.email, user.phone)}
+          detail={joinFacts(user.email, formatPhone(user.phone))}
         />
         <SwitchRow
           title="Active"

@@ -79,7 +79,7 @@ export default function InterventionFormScreen({ navigation, route }) {
     <FormScreen
       form={form}
       action={job ? 'Save changes' : 'Plan it'}
-      otherAction={promise}
+      notice={promise}
     >
       <HeaderContent title={job ? 'Edit intervention' : 'New intervention'} />
       {job ? (

@@ -3,6 +3,7 @@ import { checkSchema } from '@zonebook/domain/reports';
 import TextField from '../../../components/fields/TextField';
 import useSchemaForm from '../../../components/fields/useSchemaForm';
 import Heading from '../../../components/Heading';
+import Hint from '../../../components/Hint';
 import RowGroup from '../../../components/RowGroup';
 import SheetForm from '../../../components/SheetForm';
 import { useSheet } from '../../../components/SheetHost';
@@ -70,6 +71,9 @@ export default function ChecklistEditor({ checklist, edit }) {
           />
         ))}
       </RowGroup>
+      {checklist.length > 0 && (
+        <Hint>Tap an item to add a note or remove it.</Hint>
+      )}
     </>
   );
 }

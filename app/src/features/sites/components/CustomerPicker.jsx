@@ -1,4 +1,4 @@
-import { joinFacts } from '@zonebook/domain/words';
+import { formatPhone, joinFacts } from '@zonebook/domain/words';
 import SearchField from '../../../components/fields/SearchField';
 import useSearch from '../../../components/fields/useSearch';
 import List from '../../../components/List';
@@ -21,7 +21,7 @@ export default function CustomerPicker({ onClose }) {
         <ListRow
           leading={<Tile name={customer.name} />}
           title={customer.name}
-          detail={joinFacts(customer.email, customer.mobile)}
+          detail={joinFacts(customer.email, formatPhone(customer.mobile))}
           onPress={() => onClose(customer)}
         />
       )}

@@ -1,7 +1,9 @@
 import { fullAddress, NOTIFY_BY_LABELS } from '@zonebook/domain/sites';
+import { formatPhone } from '@zonebook/domain/words';
 import { StyleSheet, View } from 'react-native';
 import Banner from '../../../components/Banner';
 import Fact from '../../../components/Fact';
+import Heading from '../../../components/Heading';
 import LeadCard from '../../../components/LeadCard';
 import RowGroup from '../../../components/RowGroup';
 import SecretNote from '../../../components/SecretNote';
@@ -10,7 +12,7 @@ import { CORNER } from '../../../theme/metrics';
 import useHasMap from '../../team/hooks/useHasMap';
 import ReachButtons from './ReachButtons';
 
-export default function SiteFacts({ site }) {
+export default function SiteFacts({ site, children }) {
   const { PinMap } = useDevice();
   const hasMap = useHasMap();
   const { customer } = site;
@@ -43,9 +45,14 @@ export default function SiteFacts({ site }) {
         </View>
       )}
 
+      {children}
+
+      <Heading title="Contact and access" />
       <RowGroup>
         {customer.email && <Fact label="E-mail" value={customer.email} />}
-        {customer.mobile && <Fact label="Mobile" value={customer.mobile} />}
+        {customer.mobile && (
+          <Fact label="Mobile" value={formatPhone(customer.mobile)} />
+        )}
         <Fact label="Notices" value={NOTIFY_BY_LABELS[customer.notifyBy]} />
         {site.accessNotes && (
           <SecretNote label="Site access" text={site.accessNotes} masked />

@@ -42,8 +42,9 @@ function SiteDetail({ site, filesQuery, navigation }) {
         renderItem={file => <FileRow file={file} among={files} />}
         header={
           <>
-            <SiteFacts site={site} />
-            <SiteWork site={site} onAddSystem={canAdd && addSystem} />
+            <SiteFacts site={site}>
+              <SiteWork site={site} onAddSystem={canAdd && addSystem} />
+            </SiteFacts>
             {files?.length > 0 && (
               <Heading title="Files" note="From all its systems" />
             )}

@@ -1,6 +1,6 @@
 import { attachmentTitle } from '@zonebook/domain/attachments';
 import { isManager } from '@zonebook/domain/roles';
-import { formatBytes, joinFacts } from '@zonebook/domain/words';
+import { joinFacts } from '@zonebook/domain/words';
 import { ScrollView } from 'react-native';
 import Footer from '../../../../components/Footer';
 import ListRow from '../../../../components/ListRow';
@@ -15,11 +15,10 @@ export default function FileDetails({ file, onShowVersion }) {
   const clock = useClock();
   const { versions = [] } = file;
 
-  const credit = ({ uploadedAt, uploaderName, sizeBytes }) =>
+  const credit = ({ uploadedAt, uploaderName }) =>
     joinFacts(
       uploadedAt ? clock.moment(uploadedAt) : 'Not sent yet',
       uploaderName,
-      formatBytes(sizeBytes),
     );
 
   const renderVersion = version => (

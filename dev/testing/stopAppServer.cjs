@@ -1,0 +1,6 @@
+const { once } = require('node:events');
+
+module.exports = async function stopAppServer() {
+  globalThis.appServer.disconnect();
+  await once(globalThis.appServer, 'exit');
+};
