@@ -13,6 +13,7 @@ import SitesScreen from '../features/sites/screens/SitesScreen';
 import TeamMapScreen from '../features/team/screens/TeamMapScreen';
 import { selectUnsent } from '../features/uploads/queueSlice';
 import UploadsScreen from '../features/uploads/screens/UploadsScreen';
+import { useRuntime } from '../runtime/useRuntime';
 import { GUTTER } from '../theme/metrics';
 import { TYPE } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
@@ -46,6 +47,7 @@ const TABS_BY_ROLE = {
 };
 
 export default function Tabs() {
+  const runtime = useRuntime();
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const { role } = useMember();
@@ -87,7 +89,10 @@ export default function Tabs() {
   });
 
   return (
-    <Tab.Navigator screenOptions={optionsFor}>
+    <Tab.Navigator
+      screenOptions={optionsFor}
+      screenListeners={{ tabPress: runtime.refresh }}
+    >
       {TABS_BY_ROLE[role].map(name => (
         <Tab.Screen key={name} name={name} component={TABS[name].component} />
       ))}

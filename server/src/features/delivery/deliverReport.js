@@ -31,7 +31,7 @@ async function loadPrints(services, photoIds) {
   }));
 }
 
-async function drawPdf(services, report) {
+export async function drawPdf(services, report) {
   const { db, storage, renderer } = services;
   const visit = await loadVisitFacts(db, report.interventionId);
   const { logoPath } = visit.company;
