@@ -1,6 +1,28 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
+import { Platform } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 import { regionAround } from '../features/team/regionAround';
+
+function Pin({ pin: { lat, lng, label, view }, onPress }) {
+  const marker = useRef(null);
+
+  // Android shows a picture of the view, and doesn't retake it when only a text or colour changes.
+  useEffect(() => {
+    if (view && Platform.OS === 'android') marker.current.redraw();
+  }, [view]);
+
+  return (
+    <Marker
+      ref={marker}
+      accessibilityLabel={label}
+      coordinate={{ latitude: lat, longitude: lng }}
+      anchor={view ? { x: 0.5, y: 0.3 } : undefined}
+      onPress={onPress}
+    >
+      {view}
+    </Marker>
+  );
+}
 
 /**
  * A map that opens on the points of `focus`. Each of `pins` is `{ id, lat, lng, label, view? }`.
@@ -37,18 +59,11 @@ export default function PinMap({
       toolbarEnabled={false}
       onPress={pick}
       onPoiClick={pick}
-      style={style}
+      // On iOS the map would otherwise keep the page around it from scrolling.
+      style={[style, still && { pointerEvents: 'none' }]}
     >
       {pins.map(pin => (
-        <Marker
-          key={pin.id}
-          accessibilityLabel={pin.label}
-          coordinate={{ latitude: pin.lat, longitude: pin.lng }}
-          anchor={pin.view ? { x: 0.5, y: 0.3 } : undefined}
-          onPress={() => onPressPin?.(pin.id)}
-        >
-          {pin.view}
-        </Marker>
+        <Pin key={pin.id} pin={pin} onPress={() => onPressPin?.(pin.id)} />
       ))}
     </MapView>
   );

@@ -9,7 +9,9 @@ export async function askForConsent({ url, state }) {
     state,
     usePKCE: false,
   });
-  const result = await request.promptAsync({}, { url });
+  const { type, params } = await request.promptAsync({}, { url });
 
-  return result.type === 'success' ? { code: result.params.code, state } : null;
+  return type === 'success' && params.code
+    ? { code: params.code, state }
+    : null;
 }

@@ -16,8 +16,6 @@ const UPDATES = {
   },
 };
 
-const isStarted = () => Location.hasStartedLocationUpdatesAsync(LOCATION_TASK);
-
 /** Updates begun on screen go on from a pocket, so "while using the app" is permission enough. */
 export const location = {
   ask: async () => (await Location.requestForegroundPermissionsAsync()).granted,
@@ -26,13 +24,12 @@ export const location = {
     (await Location.getForegroundPermissionsAsync()).granted &&
     Location.hasServicesEnabledAsync(),
 
-  async start() {
-    if (!(await isStarted()))
-      await Location.startLocationUpdatesAsync(LOCATION_TASK, UPDATES);
-  },
+  // A task that the phone restored in the background counts as started, yet gets no fix
+  // until it is started again on screen.
+  start: () => Location.startLocationUpdatesAsync(LOCATION_TASK, UPDATES),
 
   async stop() {
-    if (await isStarted())
+    if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK))
       await Location.stopLocationUpdatesAsync(LOCATION_TASK);
   },
 };

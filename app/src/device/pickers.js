@@ -5,11 +5,19 @@ import {
   keepLocalCopy,
   pick,
 } from '@react-native-documents/picker';
+import { mimeByName } from '@zonebook/domain/fileTypes';
 import { MAX_BYTES } from '@zonebook/domain/limits';
 import { format } from 'date-fns/format';
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
 const PHOTO_EDGE = 2560;
+
+const KEPT_TYPES = Platform.select({
+  ios: { 'image/png': 'png', 'image/gif': 'gif' },
+  android: { 'image/png': 'png' },
+});
 
 const imageOptions = ({ fullSize }) => ({
   mediaType: 'photo',
@@ -19,26 +27,39 @@ const imageOptions = ({ fullSize }) => ({
   ...(!fullSize && { maxWidth: PHOTO_EDGE, maxHeight: PHOTO_EDGE }),
 });
 
+const notAllowed = source =>
+  Object.assign(
+    new Error(
+      `Zonebook is not allowed to use the ${source}. Allow it in Settings.`,
+    ),
+    { needsSettings: true },
+  );
+
+/**
+ * On iOS the picker opens a refused camera all the same, as a black screen. Android hands
+ * over to the camera app, which takes no permission of ours.
+ */
+const isCameraRefused = async () =>
+  Platform.OS === 'ios' &&
+  (await request(PERMISSIONS.IOS.CAMERA)) === RESULTS.BLOCKED;
+
+function toPhotoPick({ uri, type }, name) {
+  // The picker makes a JPEG of any other type, but on Android goes on calling it HEIC or WebP.
+  const fileName = `${name}.${KEPT_TYPES[type] ?? 'jpg'}`;
+
+  return { uri, fileName, mime: mimeByName(fileName), error: !uri };
+}
+
 function toPicks({ errorCode, assets = [] }, source) {
-  if (errorCode === 'permission') {
-    throw Object.assign(
-      new Error(
-        `Zonebook is not allowed to use the ${source}. Allow it in Settings.`,
-      ),
-      { needsSettings: true },
-    );
-  }
+  if (errorCode === 'permission') throw notAllowed(source);
   if (errorCode) throw new Error(`The ${source} could not be opened.`);
 
-  const takenAt = format(new Date(), 'yyyy-MM-dd HH.mm.ss');
+  // The picker names its copies with random ids.
+  const name = `Photo ${format(new Date(), 'yyyy-MM-dd HH.mm.ss')}`;
 
-  return assets.map((asset, index) => ({
-    uri: asset.uri,
-    // The picker names its copies with random ids.
-    fileName: `Photo ${takenAt}${index > 0 ? ` (${index + 1})` : ''}.${asset.uri?.match(/\.(\w+)$/)?.[1] ?? 'jpg'}`,
-    mime: asset.type,
-    error: !asset.uri,
-  }));
+  return assets.map((asset, index) =>
+    toPhotoPick(asset, index > 0 ? `${name} (${index + 1})` : name),
+  );
 }
 
 async function toLocalPick({ uri, name, type, size }) {
@@ -59,8 +80,11 @@ async function toLocalPick({ uri, name, type, size }) {
 }
 
 export const pickers = {
-  camera: async options =>
-    toPicks(await launchCamera(imageOptions(options)), 'camera'),
+  async camera(options) {
+    if (await isCameraRefused()) throw notAllowed('camera');
+
+    return toPicks(await launchCamera(imageOptions(options)), 'camera');
+  },
 
   gallery: async options =>
     toPicks(

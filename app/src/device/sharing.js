@@ -3,16 +3,21 @@ import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
+// A name holds 255 bytes, and a character takes up to 4.
+const LONGEST_NAME = 63;
+
+const safeName = fileName =>
+  [...fileName.replace(/[/\\:*?"<>|%#[\]{}^`]/g, '_')]
+    .slice(-LONGEST_NAME)
+    .join('');
+
 const handedOut = () => new Directory(Paths.cache, 'handed-out');
 
 /** Other apps get a copy under the file's real name, and so cannot alter ours. */
 async function namedCopy(path, fileName) {
   handedOut().create({ idempotent: true });
 
-  const copy = new File(
-    handedOut(),
-    fileName.replace(/[/\\:*?"<>|%#[\]{}^`]/g, '_').slice(-100),
-  );
+  const copy = new File(handedOut(), safeName(fileName));
   await new File(Paths.document, path).copy(copy, { overwrite: true });
   return copy.uri;
 }
