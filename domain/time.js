@@ -1,11 +1,42 @@
 // An instant is a Date or an ISO string. A day is "2027-01-07", with no zone.
 // Instants are always read in the company's zone, never the machine's.
-import { TZDate } from '@date-fns/tz';
-import { addDays } from 'date-fns/addDays';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { addMinutes } from 'date-fns/addMinutes';
 import { format } from 'date-fns/format';
 
-const DAY_PATTERN = 'yyyy-MM-dd';
+const DAY_MINUTES = 24 * 60;
+const DAY_MS = DAY_MINUTES * 60_000;
+const MOST_OFFSETS_KEPT = 2000;
+
+// A phone looks offsets up through a slow polyfill, and the planning grid needs hundreds at once.
+const offsets = new Map();
+
+function offsetAtUtcMidnight(dayNumber, timeZone) {
+  const key = `${timeZone} ${dayNumber}`;
+
+  if (offsets.size > MOST_OFFSETS_KEPT) offsets.clear();
+  if (!offsets.has(key))
+    offsets.set(key, tzOffset(timeZone, new Date(dayNumber * DAY_MS)));
+
+  return offsets.get(key);
+}
+
+function offsetAt(date, timeZone) {
+  const dayNumber = Math.floor(date / DAY_MS);
+  const offset = offsetAtUtcMidnight(dayNumber, timeZone);
+  const clocksChange = offset !== offsetAtUtcMidnight(dayNumber + 1, timeZone);
+
+  return clocksChange ? tzOffset(timeZone, date) : offset;
+}
+
+/** A Date whose UTC fields hold what the zone's clocks show. */
+function onClocks(instant, timeZone) {
+  const date = new Date(instant);
+
+  return addMinutes(date, offsetAt(date, timeZone));
+}
+
+const utcDayOf = date => date.toISOString().slice(0, 10);
 
 export const formatInstant = (instant, timeZone, pattern) =>
   format(new TZDate(new Date(instant), timeZone), pattern);
@@ -14,16 +45,16 @@ export const formatDay = (day, pattern = 'd MMM yyyy') =>
   formatInstant(day, 'UTC', pattern);
 
 export const dayOf = (instant, timeZone) =>
-  formatInstant(instant, timeZone, DAY_PATTERN);
+  utcDayOf(onClocks(instant, timeZone));
 
 export const formatDate = (instant, timeZone) =>
   formatDay(dayOf(instant, timeZone));
 
 export const formatTime = (instant, timeZone) =>
-  formatInstant(instant, timeZone, 'HH:mm');
+  formatClock(minutesOfDay(instant, timeZone));
 
 export const shiftDay = (day, count) =>
-  format(addDays(new TZDate(new Date(day), 'UTC'), count), DAY_PATTERN);
+  utcDayOf(addMinutes(day, count * DAY_MINUTES));
 
 export const mondayOf = day => shiftDay(day, 1 - Number(formatDay(day, 'i')));
 
@@ -44,9 +75,9 @@ export function instantAt(day, minutes, timeZone) {
 
 /** What the zone's clocks show at an instant, in minutes past midnight. */
 export function minutesOfDay(instant, timeZone) {
-  const local = new TZDate(new Date(instant), timeZone);
+  const shown = onClocks(instant, timeZone);
 
-  return local.getHours() * 60 + local.getMinutes();
+  return shown.getUTCHours() * 60 + shown.getUTCMinutes();
 }
 
 /** "09:05" for 545 minutes past midnight. */
