@@ -1,3 +1,5 @@
+import { withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
+
 const NAVY = '#0B1B32';
 
 const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
@@ -8,6 +10,22 @@ if (!process.env.EXPO_PUBLIC_API_URL) {
     'Set EXPO_PUBLIC_API_URL to the address of your Zonebook server.',
   );
 }
+
+/** expo-notifications asks for Apple's push service, which local notifications don't use. */
+const withoutPushEntitlement = config =>
+  withEntitlementsPlist(config, entitlements => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
+
+/** expo-task-manager adds the "fetch" mode, and our sync runs under "processing". */
+const withoutBackgroundFetch = config =>
+  withInfoPlist(config, info => {
+    const modes = info.modResults.UIBackgroundModes;
+
+    info.modResults.UIBackgroundModes = modes.filter(mode => mode !== 'fetch');
+    return info;
+  });
 
 export default {
   name: 'Zonebook',
@@ -43,10 +61,15 @@ export default {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   plugins: [
+    // The first plugins listed have the last word.
+    withoutPushEntitlement,
+    withoutBackgroundFetch,
     'expo-background-task',
+    ['react-native-permissions', { iosPermissions: ['Camera'] }],
     [
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 200, backgroundColor: NAVY },
