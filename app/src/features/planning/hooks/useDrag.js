@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   useAnimatedRef,
@@ -11,9 +11,12 @@ import { dropSlot } from '../geometry';
 
 export const HOLD_TO_LIFT_MS = 350;
 
+// A finger that is held still on glass wanders by a few points.
+const TREMOR = 8;
+
 /**
  * The state of a drag, all on the UI thread: the scroll offsets, the `finger` within the
- * viewport, and the `slot` that the lifted block would land in.
+ * viewport, and the `slot` that the lifted block would land in. Both are null until it moves.
  */
 export default function useDrag({ columnWidth, columnCount }) {
   const across = useAnimatedRef();
@@ -23,19 +26,21 @@ export default function useDrag({ columnWidth, columnCount }) {
   const grab = useSharedValue(null);
   const finger = useSharedValue(null);
 
-  const slot = useDerivedValue(() => {
+  const findSlot = useCallback(() => {
+    'worklet';
     const [held, at] = [grab.get(), finger.get()];
     if (!at) return null;
 
-    const dy = at.y + scrollY.get() - held.gridY;
     return dropSlot({
       from: held.from,
-      dy,
+      dy: at.y + scrollY.get() - held.gridY,
       fingerX: at.x + scrollX.get(),
       columnWidth,
       columnCount,
     });
-  });
+  }, [grab, finger, scrollX, scrollY, columnWidth, columnCount]);
+
+  const slot = useDerivedValue(findSlot);
 
   return useMemo(() => {
     /** The gesture that lifts the block whose corner is at `left` and `top` in the grid. */
@@ -43,35 +48,29 @@ export default function useDrag({ columnWidth, columnCount }) {
       Gesture.Pan()
         .activateAfterLongPress(HOLD_TO_LIFT_MS)
         .onStart(({ x, y, absoluteX, absoluteY }) => {
-          const at = {
-            x: left + x - scrollX.get(),
-            y: top + y - scrollY.get(),
-          };
-
           grab.set({
             from,
             gridY: top + y,
-            viewportX: absoluteX - at.x,
-            viewportY: absoluteY - at.y,
+            screenX: absoluteX,
+            screenY: absoluteY,
+            x: left + x - scrollX.get(),
+            y: top + y - scrollY.get(),
           });
-          finger.set(at);
           scheduleOnRN(onLift);
         })
         .onUpdate(({ absoluteX, absoluteY }) => {
-          finger.set({
-            x: absoluteX - grab.get().viewportX,
-            y: absoluteY - grab.get().viewportY,
-            hasMoved: true,
-          });
+          const held = grab.get();
+          const [dx, dy] = [absoluteX - held.screenX, absoluteY - held.screenY];
+
+          if (finger.get() || Math.hypot(dx, dy) > TREMOR)
+            finger.set({ x: held.x + dx, y: held.y + dy });
         })
         .onEnd((_event, wasReleased) => {
-          const landing =
-            wasReleased && finger.get().hasMoved ? slot.get() : null;
-
+          // `slot` can be a frame behind the finger.
+          scheduleOnRN(onRelease, wasReleased ? findSlot() : null);
           finger.set(null);
-          scheduleOnRN(onRelease, landing);
         });
 
     return { across, down, scrollX, scrollY, finger, slot, gestureFor };
-  }, [across, down, scrollX, scrollY, grab, finger, slot]);
+  }, [across, down, scrollX, scrollY, grab, finger, slot, findSlot]);
 }

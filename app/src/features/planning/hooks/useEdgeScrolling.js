@@ -21,7 +21,7 @@ export default function useEdgeScrolling(
 ) {
   useFrameCallback(() => {
     const at = finger.get();
-    if (!at?.hasMoved) return;
+    if (!at) return;
 
     const [stepX, stepY] = [
       stepAt(at.x, viewport.width),
