@@ -1,5 +1,6 @@
 const logic = {
   displayName: 'logic',
+  transformIgnorePatterns: ['/node_modules/(?!expo/)'],
   testEnvironment: 'node',
   roots: [
     '<rootDir>/src/features',

@@ -1,4 +1,5 @@
 import { FlatList, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, GUTTER } from '../theme/metrics';
 import CardSlice from './CardSlice';
@@ -20,6 +21,8 @@ export const narrowed = ({ whole, searched, matches }) =>
   whole.currentData && !whole.hasNextPage
     ? { query: whole, items: itemsOf(whole)?.filter(matches) }
     : { query: searched };
+
+const renderScrollView = props => <KeyboardAwareScrollView {...props} />;
 
 /** A virtualised list that pages its `query`. With `joined`, its rows share one card. */
 export default function List({
@@ -57,6 +60,7 @@ export default function List({
       renderItem={renderRow}
       onEndReached={loadMore}
       windowSize={7}
+      renderScrollComponent={renderScrollView}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

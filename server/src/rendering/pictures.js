@@ -1,8 +1,8 @@
 // Runs on a worker thread.
-import { readFile } from 'node:fs/promises';
+import { closeSync, openSync, readFileSync, readSync } from 'node:fs';
 import { PDFiumLibrary } from '@hyzyla/pdfium';
 import { PDF } from '@zonebook/domain/fileTypes';
-import { MAX_PIXELS } from '@zonebook/domain/limits';
+import { MAX_BYTES, MAX_PIXELS } from '@zonebook/domain/limits';
 import decodeHeic from 'heic-decode';
 import sharp from 'sharp';
 import { RENDITIONS } from './renditions.js';
@@ -11,6 +11,8 @@ import { RENDITIONS } from './renditions.js';
 const TIFF_PREVIEW_EDGE = 4096;
 const LOGO_BOX = { width: 1000, height: 300 };
 
+// A buffer for each PDF would pile up faster than it is collected.
+const pdfBuffer = Buffer.alloc(MAX_BYTES.attachment);
 let pdfium;
 
 // Each file is read once, so the cache would only hold memory.
@@ -56,9 +58,19 @@ async function openHeic(buffer) {
   }
 }
 
+function readPdf(path) {
+  const file = openSync(path);
+
+  try {
+    return pdfBuffer.subarray(0, readSync(file, pdfBuffer));
+  } finally {
+    closeSync(file);
+  }
+}
+
 async function openUpright({ path, mime }) {
-  if (mime === PDF) return openFirstPage(await readFile(path));
-  if (mime.startsWith('image/hei')) return openHeic(await readFile(path));
+  if (mime === PDF) return openFirstPage(readPdf(path));
+  if (mime.startsWith('image/hei')) return openHeic(readFileSync(path));
 
   return sharp(path, {
     limitInputPixels: MAX_PIXELS.previewSource,

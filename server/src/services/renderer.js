@@ -8,16 +8,15 @@ export function createRenderer() {
     new Piscina({
       filename: new URL(file, import.meta.url).href,
       minThreads: 0,
+      maxThreads: 1,
       ...options,
     });
 
   // Decoding a HEIC takes about 400 MB, which an idle thread gives back.
   const pictures = poolFor('../rendering/pictures.js', {
-    maxThreads: 2,
     idleTimeout: 30_000,
   });
   const reports = poolFor('../rendering/report/drawReport.js', {
-    maxThreads: 1,
     idleTimeout: Infinity,
   });
 

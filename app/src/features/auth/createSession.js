@@ -30,7 +30,7 @@ export function createSession(runtime) {
   /** The queue and its files are not among these: unsent work waits for its owner. */
   async function eraseTraces() {
     await device.settings.removeItem(PROFILE_KEY);
-    await Promise.all([
+    await Promise.allSettled([
       device.secrets.forgetToken(),
       device.cache.clear(),
       device.files.removeFolder(DOWNLOADS_FOLDER),
@@ -66,6 +66,7 @@ export function createSession(runtime) {
     },
 
     async begin({ token, ...profile }) {
+      await device.cache.clear();
       await device.secrets.saveToken(token);
       await saveProfile(profile);
       await open(token, profile);

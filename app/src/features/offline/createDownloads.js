@@ -17,6 +17,10 @@ export const pathOfCopy = name => `${WHOLE}/${name}`;
 /** The phone's copies of server files. The queue's files are elsewhere, and never evicted. */
 export function createDownloads({ device, store, isOpen }, token) {
   const { files } = device;
+  const headers = {
+    Authorization: `Bearer ${token}`,
+    'Cache-Control': 'no-store',
+  };
   const saved = () => store.getState().downloads;
   const downloading = new Map();
   let wantedNames = new Set();
@@ -69,11 +73,7 @@ export function createDownloads({ device, store, isOpen }, token) {
     const path = `${UNFINISHED}/${device.newId()}`;
 
     try {
-      await files.download(
-        device.apiUrl + copy.url,
-        { Authorization: `Bearer ${token}` },
-        path,
-      );
+      await files.download(device.apiUrl + copy.url, headers, path);
       if (!(await isWhole(path, copy))) throw UNREACHABLE;
       await keep(path, copy.name);
     } catch {

@@ -88,10 +88,11 @@ export function createSync(
     stop: () => clearTimeout(timer),
 
     async load() {
+      // A cache that cannot be read must not keep the member from their unsent work.
       const [saved, syncedAt] = await Promise.all([
         device.cache.get('snapshot'),
         device.cache.get('syncedAt'),
-      ]);
+      ]).catch(() => []);
       if (saved) store.dispatch(synced({ ...saved, syncedAt }));
     },
 

@@ -1,6 +1,6 @@
 import { STATUSES } from '@zonebook/domain/statuses';
 import { instantAt, shiftDay } from '@zonebook/domain/time';
-import { and, count, eq, gte, isNotNull, lt } from 'drizzle-orm';
+import { and, count, eq, gte, inArray, isNotNull, lt } from 'drizzle-orm';
 import { visibleInterventions } from '../../access/conditions.js';
 import { countsOf } from '../../db/grouping.js';
 import { pageBy, toPage } from '../../db/paging.js';
@@ -28,14 +28,24 @@ export async function listInterventions(
     to ? lt(interventions.start, midnight(shiftDay(to, 1))) : undefined,
     technicianId && eq(interventions.technicianId, technicianId),
   );
-  const isOnPage = and(
-    matches,
-    status && eq(interventions.status, status),
-    page.after,
-  );
+  const onPage = db
+    .select({ id: interventions.id })
+    .from(interventions)
+    .where(
+      and(
+        visibleInterventions(member),
+        matches,
+        status && eq(interventions.status, status),
+        page.after,
+      ),
+    )
+    .orderBy(...page.order)
+    .limit(page.limit);
 
   const [rows, counts] = await Promise.all([
-    selectInterventions(db, member, isOnPage, { report: whatAnInvoiceNeeds })
+    selectInterventions(db, member, inArray(interventions.id, onPage), {
+      report: whatAnInvoiceNeeds,
+    })
       .leftJoin(
         reports,
         and(
@@ -43,8 +53,7 @@ export async function listInterventions(
           isNotNull(reports.number),
         ),
       )
-      .orderBy(...page.order)
-      .limit(page.limit),
+      .orderBy(...page.order),
     db
       .select({ value: interventions.status, count: count() })
       .from(interventions)

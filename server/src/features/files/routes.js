@@ -5,6 +5,10 @@ import { allow } from '../../http/allow.js';
 import { parse } from '../../http/parse.js';
 import { findFile } from './findFile.js';
 
+/** The app keeps its own copies, and asks that the phone keep none that a sign-out would miss. */
+const lifetimeFor = req =>
+  req.get('Cache-Control') === 'no-store' ? 'no-store' : 'max-age=3600';
+
 export function fileRoutes({ db, storage }) {
   const router = Router();
 
@@ -18,7 +22,7 @@ export function fileRoutes({ db, storage }) {
         dotfiles: 'allow',
         headers: {
           'Content-Type': file.mime,
-          'Cache-Control': 'private, max-age=3600, no-transform',
+          'Cache-Control': `private, ${lifetimeFor(req)}, no-transform`,
           'Content-Security-Policy': "default-src 'none'; sandbox",
         },
       });

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { visibleSites, visibleSystems } from '../../access/conditions.js';
 import { pageBy, toPage } from '../../db/paging.js';
 import { customers, sites } from '../../db/schema/sites.js';
@@ -26,15 +26,10 @@ export async function listSites(db, member, { search, archived, cursor }) {
     .where(and(eq(systems.siteId, sites.id), visibleSystems(member)))
     .orderBy(systems.type);
 
-  const rows = await db
-    .select({
-      ...siteFields,
-      searchText: sites.searchText,
-      customer: customerFields,
-      systemTypes: sql`array${systemTypes}`,
-    })
+  // The index alone finds the page. Only its rows are then read and joined.
+  const onPage = db
+    .select({ id: sites.id })
     .from(sites)
-    .innerJoin(customers, eq(customers.id, sites.customerId))
     .where(
       and(
         visibleSites(member),
@@ -45,6 +40,18 @@ export async function listSites(db, member, { search, archived, cursor }) {
     )
     .orderBy(...page.order)
     .limit(page.limit);
+
+  const rows = await db
+    .select({
+      ...siteFields,
+      searchText: sites.searchText,
+      customer: customerFields,
+      systemTypes: sql`array${systemTypes}`,
+    })
+    .from(sites)
+    .innerJoin(customers, eq(customers.id, sites.customerId))
+    .where(inArray(sites.id, onPage))
+    .orderBy(...page.order);
 
   return toPage(rows, row => row.searchText, {
     present: ({ searchText, ...site }) => ({
