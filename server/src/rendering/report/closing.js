@@ -3,7 +3,7 @@ import { formatInstant } from '@zonebook/domain/time';
 import { drawHeading } from './sections.js';
 import { MARGIN, PAGE, WIDTH } from './sheet.js';
 
-const PAD = { width: 220, height: 84 };
+const PAD = { width: 220, height: 72 };
 const FOOTER_WIDTH = WIDTH - 150;
 const FOOTER_BASE = 28;
 
@@ -33,10 +33,10 @@ export function drawSignature(sheet, { visit, report, signaturePath }) {
 
   sheet.write('SIGNED BY', 'label', {
     ...beside,
-    y: top + 18,
+    y: top + 16,
     color: palette.muted,
   });
-  sheet.write(report.signerName, 'strong', { ...beside, y: top + 30 });
+  sheet.write(report.signerName, 'strong', { ...beside, y: top + 28 });
   sheet.write(signedAt, 'small', {
     ...beside,
     y: doc.y + 1,

@@ -2,9 +2,9 @@ import { sortChecks } from '@zonebook/domain/checklists';
 import { joinFacts } from '@zonebook/domain/words';
 import { MARGIN, WIDTH } from './sheet.js';
 
-const SECTION_GAP = 20;
-const HEADING_HEIGHT = 22;
-const ROW_PADDING = 5.5;
+const SECTION_GAP = 17;
+const HEADING_HEIGHT = 21;
+const ROW_PADDING = 4.25;
 const INSET = 8;
 const LAST_COLUMN = 84;
 const TEXT_WIDTH = WIDTH - LAST_COLUMN - 2 * INSET;

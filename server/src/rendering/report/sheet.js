@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import { openSync as openFont } from 'fontkit';
 import PDFDocument from 'pdfkit';
+import { printable } from './printable.js';
 
 export const PAGE = { width: 595.28, height: 841.89 };
 export const MARGIN = 48;
@@ -51,16 +52,16 @@ export function createSheet({ palette, info }) {
     return spacing;
   }
 
-  // The font has no glyph for a tab.
-  const printable = text => text.normalize().replaceAll('\t', '    ');
-
   return {
     doc,
     palette,
 
     heightOf: (text, style, width = WIDTH) =>
       text
-        ? doc.heightOfString(printable(text), { ...choose(style), width })
+        ? doc.heightOfString(printable(text, FONTS.regular), {
+            ...choose(style),
+            width,
+          })
         : 0,
 
     /** Writes at `y`, or under the last text, and leaves `doc.y` under it. */
@@ -77,7 +78,11 @@ export function createSheet({ palette, info }) {
     ) {
       doc
         .fillColor(color)
-        .text(printable(text), x, y, { ...choose(style), width, ...options });
+        .text(printable(text, FONTS.regular), x, y, {
+          ...choose(style),
+          width,
+          ...options,
+        });
     },
 
     rule(y, color = palette.hairline) {
