@@ -3,11 +3,14 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
-const ENTRY = join(import.meta.dirname, '../../server/index.js');
+const REPOSITORY = join(import.meta.dirname, '../..');
 
 /** Runs the production entry point in a process of its own, with a stack's `config`. */
-export async function startServerProcess(config, { port = 0 } = {}) {
-  const child = spawn(process.execPath, [ENTRY], {
+export async function startServerProcess(
+  config,
+  { port = 0, root = REPOSITORY } = {},
+) {
+  const child = spawn(process.execPath, [join(root, 'server/index.js')], {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       DATABASE_URL: config.databaseUrl,
