@@ -9,6 +9,7 @@ const migrationsFolder = fileURLToPath(
 );
 const CONNECTION_TIMEOUT_MS = 10_000;
 const POOL_SIZE = 16;
+const OPTIONS = { casing: 'snake_case' };
 
 export function openDatabase(url, logger) {
   const pool = new pg.Pool({
@@ -22,7 +23,16 @@ export function openDatabase(url, logger) {
   pool.on('error', logLoss);
   pool.on('connect', client => client.on('error', logLoss));
 
-  return drizzle(pool, { casing: 'snake_case' });
+  // Drizzle's own version never gives back a connection that drops just before BEGIN.
+  async function transaction(work) {
+    const client = await pool.connect();
+
+    return drizzle(client, OPTIONS)
+      .transaction(work)
+      .finally(() => client.release());
+  }
+
+  return Object.assign(drizzle(pool, OPTIONS), { transaction });
 }
 
 export async function migrateDatabase(db) {
