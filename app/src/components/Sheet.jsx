@@ -24,10 +24,14 @@ export default function Sheet({
     ? { flex: 1, backgroundColor: colors.page }
     : { backgroundColor: colors.card, paddingBottom: GUTTER + bottom };
 
+  // A tap that is meant to put the keyboard away must not lose what was typed.
+  const pressBackdrop = () =>
+    Keyboard.isVisible() ? Keyboard.dismiss() : onClose();
+
   return (
     <Modal
       isVisible={isOpen}
-      onBackdropPress={() => onClose()}
+      onBackdropPress={pressBackdrop}
       onBackButtonPress={() => onClose()}
       onModalHide={onClosed}
       animationInTiming={220}

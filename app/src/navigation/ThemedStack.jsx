@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import IconButton from '../components/IconButton';
+import BackButton from '../components/BackButton';
 import SheetHost from '../components/SheetHost';
 import { FONTS } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
@@ -27,14 +27,12 @@ const toNavigationTheme = ({ colors, isDark }) => ({
   },
 });
 
-const screenOptions = ({ navigation }) => ({
+const SCREEN_OPTIONS = {
   headerShadowVisible: false,
   headerTitleAlign: 'center',
   headerTitleStyle: { fontFamily: FONTS.bold, fontSize: 17 },
-  headerLeft: () => (
-    <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />
-  ),
-});
+  headerLeft: () => <BackButton />,
+};
 
 /** `screens` maps each route's name to `{ component, ...options }`. The first is the root. */
 export default function ThemedStack({ screens, initialState }) {
@@ -46,7 +44,7 @@ export default function ThemedStack({ screens, initialState }) {
       initialState={initialState}
     >
       <SheetHost>
-        <Stack.Navigator screenOptions={screenOptions}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           {Object.entries(screens).map(([name, { component, ...options }]) => (
             <Stack.Screen
               key={name}

@@ -3,9 +3,20 @@ import Chip from '../Chip';
 import Row from '../Row';
 import Labelled from './Labelled';
 
-/** `options` maps each value to its label. */
-export default function ChoiceField({ form, name, label, hint, options }) {
-  const { field, fieldState } = useController({ control: form.control, name });
+/** `options` maps each value to its label. `affects` names fields whose errors depend on the choice. */
+export default function ChoiceField({
+  form,
+  name,
+  label,
+  hint,
+  options,
+  affects,
+}) {
+  const { field, fieldState } = useController({
+    control: form.control,
+    name,
+    rules: { deps: affects },
+  });
 
   return (
     <Labelled label={label} hint={hint} error={fieldState.error?.message}>

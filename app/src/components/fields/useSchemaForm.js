@@ -1,12 +1,20 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDevice } from '../../runtime/useRuntime';
+import { showFailure } from '../toasts';
 
 /**
- * A form checked by the schema that the server uses. `form.submit(option)` calls
- * `save(values, option)`. A refusal shows under its field, or else as `form.failure`.
+ * A form checked by the schema that the server uses. `form.submit(option)` calls `save(values)`
+ * and then, unless the form was left meanwhile, `onSaved(result, option)`.
+ * A refusal shows under its field, or else as `form.failure`.
  */
-export default function useSchemaForm({ schema, defaultValues, save }) {
+export default function useSchemaForm({
+  schema,
+  defaultValues,
+  save,
+  onSaved,
+}) {
   const { locale } = useDevice();
   const form = useForm({
     resolver: yupResolver(schema),
@@ -14,6 +22,16 @@ export default function useSchemaForm({ schema, defaultValues, save }) {
     defaultValues,
   });
   const { errors, isDirty, isSubmitting, isSubmitted } = form.formState;
+  const isShown = useRef(false);
+  const isSaving = useRef(false);
+
+  useEffect(() => {
+    isShown.current = true;
+
+    return () => {
+      isShown.current = false;
+    };
+  }, []);
 
   function showRefusal({ fields = {}, message }) {
     const shown = Object.keys(fields).filter(
@@ -26,11 +44,17 @@ export default function useSchemaForm({ schema, defaultValues, save }) {
   }
 
   async function trySaving(values, option) {
+    if (isSaving.current) return;
+
+    isSaving.current = true;
     try {
-      await save(values, option);
+      const result = await save(values);
+      if (isShown.current) onSaved?.(result, option);
     } catch (failure) {
-      showRefusal(failure);
+      if (isShown.current) showRefusal(failure);
+      else showFailure({ message: `Not saved. ${failure.message}` });
     }
+    isSaving.current = false;
   }
 
   return {

@@ -14,8 +14,8 @@ export default function ChangePasswordScreen({ navigation }) {
     async save(values) {
       await changePassword(values).unwrap();
       showDone('Password changed');
-      navigation.goBack();
     },
+    onSaved: () => navigation.goBack(),
   });
 
   return (

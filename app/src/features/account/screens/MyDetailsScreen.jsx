@@ -16,8 +16,8 @@ export default function MyDetailsScreen({ navigation }) {
     defaultValues: { name, phone },
     async save(values) {
       await session.update({ member: await updateMe(values).unwrap() });
-      navigation.goBack();
     },
+    onSaved: () => navigation.goBack(),
   });
 
   return (

@@ -8,6 +8,6 @@ export default function useOpenViewer() {
   return (file, among = [file]) => {
     const files = canShowPicture(file) ? among.filter(canShowPicture) : [file];
 
-    navigation.push('Viewer', { files, index: files.indexOf(file) });
+    navigation.navigate('Viewer', { files, index: files.indexOf(file) });
   };
 }

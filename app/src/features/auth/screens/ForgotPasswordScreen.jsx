@@ -12,8 +12,9 @@ export default function ForgotPasswordScreen({ navigation, route }) {
     defaultValues: { email: route.params.email },
     async save({ email }) {
       await askForCode({ email }).unwrap();
-      navigation.replace('NewPassword', { email });
+      return email;
     },
+    onSaved: email => navigation.replace('NewPassword', { email }),
   });
 
   return (

@@ -14,8 +14,8 @@ export default function InviteScreen({ navigation }) {
     async save(values) {
       await invite(values).unwrap();
       showDone('The invite is on its way');
-      navigation.goBack();
     },
+    onSaved: () => navigation.goBack(),
   });
 
   return (

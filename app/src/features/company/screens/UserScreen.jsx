@@ -33,8 +33,8 @@ function AccessForm({ user, onSaved }) {
       active: user.active,
       siteScope: user.siteScope,
     },
-    save: async values =>
-      onSaved(await changeAccess({ id: user.id, ...values }).unwrap()),
+    save: values => changeAccess({ id: user.id, ...values }).unwrap(),
+    onSaved,
   });
 
   const access = useWatch({ control: form.control });

@@ -17,8 +17,8 @@ function InvoiceForm({ job: { id, customer, site, report }, onClose }) {
     async save({ invoiceRef }) {
       await markInvoiced({ id, invoiceRef }).unwrap();
       showDone(`Invoiced as ${invoiceRef}`);
-      onClose();
     },
+    onSaved: () => onClose(),
   });
 
   return (

@@ -51,7 +51,7 @@ export default function JobFacts({ job }) {
           detail={customer.name}
           onPress={
             readsFile
-              ? () => navigation.push('Site', { id: site.id })
+              ? () => navigation.navigate('Site', { id: site.id })
               : undefined
           }
         >
@@ -70,7 +70,7 @@ export default function JobFacts({ job }) {
               countOf(system.zoneCount, 'zone'),
               countOf(system.fileCount, 'file'),
             )}
-            onPress={() => navigation.push('SystemFile', { id: system.id })}
+            onPress={() => navigation.navigate('SystemFile', { id: system.id })}
           />
         )}
         {!readsFile && <Fact label="System" value={systemName(system)} />}

@@ -54,11 +54,9 @@ export default function InterventionFormScreen({ navigation, route }) {
         (job ?? known)[field] ?? blank[field],
       ]),
     ),
-    async save(values) {
-      const saved = await saveAsking(
-        job ? changeIntervention : planIntervention,
-        values,
-      );
+    save: values =>
+      saveAsking(job ? changeIntervention : planIntervention, values),
+    onSaved(saved) {
       if (!saved) return;
 
       if (job) navigation.goBack();

@@ -70,6 +70,7 @@ export default function CustomerFields({ form }) {
         name="customer.notifyBy"
         label="Send notices and reports by"
         options={NOTIFY_BY_LABELS}
+        affects={['customer.email', 'customer.mobile']}
       />
     </>
   );

@@ -42,7 +42,7 @@ export default function SiteWork({ site, onAddSystem }) {
               countOf(system.zoneCount, 'zone'),
               countOf(system.fileCount, 'file'),
             )}
-            onPress={() => navigation.push('SystemFile', { id: system.id })}
+            onPress={() => navigation.navigate('SystemFile', { id: system.id })}
           />
         ))}
       </RowGroup>
@@ -64,7 +64,7 @@ export default function SiteWork({ site, onAddSystem }) {
               job.technician.name,
             )}
             trailing={<StatusTag job={job} />}
-            onPress={() => navigation.push('Intervention', { id: job.id })}
+            onPress={() => navigation.navigate('Intervention', { id: job.id })}
           />
         ))}
       </RowGroup>

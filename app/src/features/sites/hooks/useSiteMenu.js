@@ -38,8 +38,9 @@ export default function useSiteMenu(site) {
 
   async function remove(question, doneMessage) {
     if (!(await confirm(question))) return;
-    if (await announce(removeSite(site.id).unwrap(), doneMessage))
-      navigation.goBack();
+
+    const isRemoved = await announce(removeSite(site.id).unwrap(), doneMessage);
+    if (isRemoved && navigation.isFocused()) navigation.goBack();
   }
 
   return () =>

@@ -26,22 +26,18 @@ export default function SiteFormScreen({ navigation, route }) {
   const [createSite] = useCreateSiteMutation();
   const [updateSite] = useUpdateSiteMutation();
 
-  async function create(values) {
-    await createSite({ ...values, id: newId }).unwrap();
-    navigation.replace('Site', { id: newId });
-  }
-
-  async function update(values) {
-    await updateSite(values).unwrap();
-    navigation.goBack();
-  }
-
   const form = useSchemaForm({
     schema: siteSchema,
     defaultValues: site
       ? siteSchema.cast(site, { stripUnknown: true })
       : NEW_SITE,
-    save: site ? update : create,
+    save: values =>
+      (site
+        ? updateSite(values)
+        : createSite({ ...values, id: newId })
+      ).unwrap(),
+    onSaved: () =>
+      site ? navigation.goBack() : navigation.replace('Site', { id: newId }),
   });
 
   return (

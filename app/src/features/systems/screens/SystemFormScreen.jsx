@@ -34,14 +34,12 @@ export default function SystemFormScreen({ navigation, route }) {
     defaultValues: system
       ? systemSchema.cast(system, { stripUnknown: true })
       : NEW_SYSTEM,
-    async save(values) {
-      await (
-        system
-          ? updateSystem(values)
-          : createSystem({ ...values, siteId, id: newId })
-      ).unwrap();
-      navigation.goBack();
-    },
+    save: values =>
+      (system
+        ? updateSystem(values)
+        : createSystem({ ...values, siteId, id: newId })
+      ).unwrap(),
+    onSaved: () => navigation.goBack(),
   });
   const installedOn = useWatch({ control: form.control, name: 'installedOn' });
 

@@ -37,8 +37,11 @@ export default function ZoneFormScreen({ navigation, route }) {
   const form = useSchemaForm({
     schema: zoneSchema,
     defaultValues,
-    async save(values, { addsAnother } = {}) {
+    async save(values) {
       await (zone ? updateZone : addZone)(values).unwrap();
+      return values;
+    },
+    onSaved(values, { addsAnother } = {}) {
       if (!addsAnother) return navigation.goBack();
 
       showDone(`Zone ${values.number} added`);
@@ -57,8 +60,8 @@ export default function ZoneFormScreen({ navigation, route }) {
     if (!(await confirm(question))) return;
 
     form.reset();
-    if (await announce(deleteZone(zone).unwrap(), 'Zone deleted'))
-      navigation.goBack();
+    const isDeleted = await announce(deleteZone(zone).unwrap(), 'Zone deleted');
+    if (isDeleted && navigation.isFocused()) navigation.goBack();
   }
 
   const addAnother = (

@@ -28,8 +28,12 @@ export default function FileActions({ file }) {
 
   async function withdraw() {
     if (!(await confirm(WITHDRAW))) return;
-    if (await announce(withdrawFile(id).unwrap(), 'File withdrawn'))
-      navigation.goBack();
+
+    const isWithdrawn = await announce(
+      withdrawFile(id).unwrap(),
+      'File withdrawn',
+    );
+    if (isWithdrawn && navigation.isFocused()) navigation.goBack();
   }
 
   const replace = () =>

@@ -21,8 +21,8 @@ export default function FileDetailsForm({
   const form = useSchemaForm({
     schema: attachmentDetailsSchema,
     defaultValues: { caption, kind },
-    save: async values =>
-      onClose(await updateAttachment({ id, ...values }).unwrap()),
+    save: values => updateAttachment({ id, ...values }).unwrap(),
+    onSaved: () => onClose(),
   });
 
   return (

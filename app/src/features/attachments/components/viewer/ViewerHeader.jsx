@@ -1,18 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import { attachmentTitle } from '@zonebook/domain/attachments';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
+import BackButton from '../../../../components/BackButton';
 import Column from '../../../../components/Column';
 import IconButton from '../../../../components/IconButton';
 import Row from '../../../../components/Row';
 import Tag from '../../../../components/Tag';
 import Text from '../../../../components/Text';
 import { GAP, GUTTER } from '../../../../theme/metrics';
+import { TIGHT_TEXT_SCALE } from '../../../../theme/typography';
 import { isOnPhone } from '../../../offline/copies';
 import useHandOver from '../../hooks/useHandOver';
 
 export default function ViewerHeader({ file, position }) {
-  const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const { share } = useHandOver();
   const isSaved = useSelector(
@@ -29,12 +29,15 @@ export default function ViewerHeader({ file, position }) {
       }}
     >
       <Row>
-        <IconButton
-          icon="chevron-back"
-          label="Back"
-          onPress={navigation.goBack}
-        />
-        <Text role="heading" variant="section" center grow numberOfLines={2}>
+        <BackButton />
+        <Text
+          role="heading"
+          variant="section"
+          center
+          grow
+          numberOfLines={2}
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        >
           {attachmentTitle(file)}
         </Text>
         <IconButton
