@@ -27,9 +27,13 @@ export default function Chip({
       {...meaning}
       label={count ? `${label}, ${count}` : label}
       onPress={() => onPress()}
-      style={[styles.chip, surface]}
+      style={[styles.chip, opensMenu && styles.filter, surface]}
     >
-      <Text variant="smallStrong" color={color} numberOfLines={1}>
+      <Text
+        variant="smallStrong"
+        color={color}
+        numberOfLines={opensMenu ? 1 : 3}
+      >
         {title}
       </Text>
       {count > 0 && (
@@ -48,8 +52,9 @@ const styles = StyleSheet.create({
   chip: {
     minHeight: TOUCH,
     minWidth: TOUCH,
-    maxWidth: 260,
+    maxWidth: '100%',
     paddingHorizontal: 12,
+    paddingVertical: 6,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -57,4 +62,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: CORNER.field,
   },
+  filter: { maxWidth: 260 },
 });

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useIsOffline } from '../store/connection';
 import Banner from './Banner';
 import Button from './Button';
+import OfflineBanner from './OfflineBanner';
 import Screen from './Screen';
 import useConfirm from './useConfirm';
 
@@ -24,7 +24,6 @@ export default function FormScreen({
 }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const isOffline = useIsOffline();
 
   usePreventRemove(form.isDirty && !form.isSubmitting, async ({ data }) => {
     if (await confirm(LEAVE)) navigation.dispatch(data.action);
@@ -32,15 +31,7 @@ export default function FormScreen({
 
   return (
     <Screen
-      banner={
-        isOffline && (
-          <Banner
-            tone="warning"
-            icon="cloud-offline-outline"
-            message="Offline – this needs a connection"
-          />
-        )
-      }
+      banner={<OfflineBanner needsConnection />}
       footer={
         <>
           {notice}

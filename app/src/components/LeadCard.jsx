@@ -3,11 +3,12 @@ import { CORNER, GUTTER } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 import Column from './Column';
 import Icon from './Icon';
+import LeadFacts from './LeadFacts';
 import Row from './Row';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** The dark card that leads a screen. `facts` maps up to three labels to their values. */
+/** The dark card that leads a screen. `facts` maps labels to their values. */
 export default function LeadCard({
   eyebrow,
   tag,
@@ -20,11 +21,6 @@ export default function LeadCard({
 }) {
   const { colors } = useTheme();
   const Summary = onPress ? Touchable : View;
-  const divided = {
-    borderLeftWidth: 1,
-    borderColor: colors.leadHairline,
-    paddingLeft: 12,
-  };
 
   return (
     <Column style={[styles.card, { backgroundColor: colors.lead }]}>
@@ -51,24 +47,7 @@ export default function LeadCard({
         {footnote && <Row style={styles.footnote}>{footnote}</Row>}
       </Summary>
 
-      {facts && (
-        <Row align="stretch">
-          {Object.entries(facts).map(([label, value], index) => (
-            <Column
-              key={label}
-              gap={2}
-              style={[styles.fact, index > 0 && divided]}
-            >
-              <Text variant="capitals" color="onLeadMuted">
-                {label}
-              </Text>
-              <Text variant="smallStrong" color="highlight" selectable>
-                {value}
-              </Text>
-            </Column>
-          ))}
-        </Row>
-      )}
+      {facts && <LeadFacts facts={facts} />}
       {children}
     </Column>
   );
@@ -78,5 +57,4 @@ const styles = StyleSheet.create({
   card: { padding: GUTTER, borderRadius: CORNER.lead },
   summary: { gap: 2 },
   footnote: { marginTop: 4 },
-  fact: { flexGrow: 1, flexShrink: 1, minWidth: '26%' },
 });

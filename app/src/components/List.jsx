@@ -30,9 +30,9 @@ export default function List({
   items = itemsOf(query),
   renderItem,
   joined,
+  banner = <OfflineBanner />,
   header,
   empty,
-  ending,
   clearance = GUTTER,
 }) {
   const { bottom } = useSafeAreaInsets();
@@ -64,25 +64,27 @@ export default function List({
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      style={styles.list}
       contentContainerStyle={[
         styles.content,
         { paddingBottom: clearance + bottom },
       ]}
       ListHeaderComponent={
         <Column style={styles.spaced}>
-          <OfflineBanner />
+          {banner}
           {header}
         </Column>
       }
       ListEmptyComponent={items ? empty : <Pending query={query} />}
       ListFooterComponent={
-        items && query.hasNextPage ? <Pending query={query} /> : ending
+        items && query.hasNextPage ? <Pending query={query} /> : null
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: 4 },
   spaced: { paddingBottom: GAP },
 });

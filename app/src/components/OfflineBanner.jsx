@@ -1,7 +1,8 @@
 import { useIsOffline } from '../store/connection';
 import Banner from './Banner';
 
-export default function OfflineBanner() {
+/** Only files and reports are queued, so a screen that changes anything else `needsConnection`. */
+export default function OfflineBanner({ needsConnection }) {
   const isOffline = useIsOffline();
 
   return (
@@ -9,7 +10,11 @@ export default function OfflineBanner() {
       <Banner
         tone="warning"
         icon="cloud-offline-outline"
-        message="Offline – changes will sync"
+        message={
+          needsConnection
+            ? 'Offline – changes need a connection'
+            : 'Offline – changes will sync'
+        }
       />
     )
   );

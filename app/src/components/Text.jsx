@@ -18,7 +18,11 @@ export default function Text({
     <NativeText
       style={[
         TYPE[variant],
-        { color: tone ? tones[tone].text : colors[color], flexShrink: 1 },
+        {
+          color: tone ? tones[tone].text : colors[color],
+          flexShrink: 1,
+          minWidth: 0,
+        },
         center && { textAlign: 'center' },
         grow && { flex: 1 },
         style,

@@ -12,7 +12,7 @@ function Menu({ entries, onClose }) {
           {...row}
           aria-selected={selected}
           trailing={
-            selected === undefined ? null : <ChoiceMark selected={selected} />
+            selected !== undefined && <ChoiceMark selected={selected} />
           }
           onPress={() => onClose({ onPress })}
         />

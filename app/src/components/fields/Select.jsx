@@ -13,14 +13,13 @@ export default function Select({
   placeholder,
   hint,
   error,
-  grow,
   onPress,
 }) {
   const frame = useFieldFrame({ hasError: Boolean(error) });
   const shown = text || placeholder;
 
   return (
-    <Labelled label={label} hint={hint} error={error} grow={grow}>
+    <Labelled label={label} hint={hint} error={error}>
       <Touchable
         label={`${label}: ${shown}`}
         onPress={() => onPress()}

@@ -35,7 +35,8 @@ export default function FileRow({ file, among }) {
         formatBytes(file.sizeBytes),
         file.version > 1 && `version ${file.version}`,
       )}
-      trailing={upload ? <Tag {...upload} /> : whereabouts}
+      tag={upload && <Tag {...upload} />}
+      trailing={!upload && whereabouts}
       onPress={() => openViewer(file, among)}
     >
       {upload?.isSending && (

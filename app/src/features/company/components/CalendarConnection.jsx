@@ -72,7 +72,7 @@ export default function CalendarConnection() {
         flush
         icon="calendar-outline"
         title="Google Calendar"
-        trailing={tag && <Tag {...tag} />}
+        tag={tag && <Tag {...tag} />}
       />
       <Hint>{note}</Hint>
       {(connectTitle || canDisconnect) && (

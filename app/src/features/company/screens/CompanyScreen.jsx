@@ -14,7 +14,7 @@ function factsAbout(users) {
 
   return {
     Active: people(active),
-    'In the field': people(active.filter(user => user.role === 'technician')),
+    Technicians: people(active.filter(user => user.role === 'technician')),
     Invited: people(users.filter(user => user.status === 'invited')),
   };
 }

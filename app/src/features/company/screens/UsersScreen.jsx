@@ -8,6 +8,7 @@ import Footer from '../../../components/Footer';
 import List, { itemsOf } from '../../../components/List';
 import ListRow from '../../../components/ListRow';
 import NoMatch from '../../../components/NoMatch';
+import OfflineBanner from '../../../components/OfflineBanner';
 import Tag from '../../../components/Tag';
 import Tile from '../../../components/Tile';
 import { announce } from '../../../components/toasts';
@@ -56,7 +57,7 @@ function InviteRow({ invite: { id, email, role, expiresAt } }) {
         ROLE_LABELS[role],
         new Date(expiresAt) < now && 'the code has expired',
       )}
-      trailing={<Tag {...STATUSES.invited} />}
+      tag={<Tag {...STATUSES.invited} />}
       onPress={showOptions}
     />
   );
@@ -76,7 +77,7 @@ export default function UsersScreen({ navigation }) {
         ROLE_LABELS[user.role],
         user.siteScope && countOf(user.siteScope.length, 'site'),
       )}
-      trailing={<Tag {...STATUSES[user.status]} />}
+      tag={<Tag {...STATUSES[user.status]} />}
       onPress={() => navigation.navigate('User', { id: user.id })}
     />
   );
@@ -86,6 +87,7 @@ export default function UsersScreen({ navigation }) {
       <List
         joined
         query={query}
+        banner={<OfflineBanner needsConnection />}
         items={itemsOf(query)?.filter(user =>
           matchesSearch(search, user.name, user.email, ROLE_LABELS[user.role]),
         )}

@@ -37,7 +37,7 @@ export default function BoardCard({ job, clock }) {
             job.customer.name,
             INTERVENTION_TYPE_LABELS[job.type],
           )}
-          trailing={<StatusTag job={job} />}
+          tag={<StatusTag job={job} />}
         />
         <Hint>
           {joinFacts(

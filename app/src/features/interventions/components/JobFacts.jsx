@@ -36,7 +36,7 @@ export default function JobFacts({ job }) {
           icon={WORK_ICONS[job.type]}
           title={INTERVENTION_TYPE_LABELS[job.type]}
           detail={`${clock.day(job.start)}, ${formatSlot(job, clock.timeZone)}`}
-          trailing={<StatusTag job={job} />}
+          tag={<StatusTag job={job} />}
         />
         {!isCancelled && (
           <JobProgress status={job.signedOnPhone ? 'completed' : job.status} />

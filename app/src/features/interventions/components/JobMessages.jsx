@@ -36,7 +36,7 @@ export default function JobMessages({ job }) {
             job.calendarState === 'not_synced' &&
             'It is tried again every hour.'
           }
-          trailing={<Tag {...CALENDAR_STATES[job.calendarState]} />}
+          tag={<Tag {...CALENDAR_STATES[job.calendarState]} />}
         />
       )}
     </RowGroup>

@@ -49,7 +49,7 @@ export default function NoticeRow({ notice, onPress }) {
           notice.siteLabel,
           clock.moment(notice.sentAt ?? notice.createdAt),
         )}
-        trailing={<Tag {...STATES[notice.status]} />}
+        tag={<Tag {...STATES[notice.status]} />}
         onPress={onPress}
       />
       {notice.error && (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import EmptyState from '../../../components/EmptyState';
 import List from '../../../components/List';
+import OfflineBanner from '../../../components/OfflineBanner';
 import useClock from '../../auth/hooks/useClock';
 import { EVERYONE } from '../../planning/components/TechnicianPicker';
 import { useBoardInfiniteQuery } from '../api/interventionsApi';
@@ -26,6 +27,7 @@ export default function BoardScreen() {
   return (
     <List
       query={query}
+      banner={<OfflineBanner needsConnection />}
       header={
         <BoardFilters
           filter={filter}

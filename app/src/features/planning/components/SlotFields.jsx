@@ -8,7 +8,9 @@ import {
 } from '@zonebook/domain/time';
 import { formatDuration } from '@zonebook/domain/words';
 import { useWatch } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 import Chip from '../../../components/Chip';
+import Column from '../../../components/Column';
 import DaySelect from '../../../components/fields/DaySelect';
 import Labelled from '../../../components/fields/Labelled';
 import Select from '../../../components/fields/Select';
@@ -21,13 +23,13 @@ import { useCompany } from '../../auth/hooks/useSession';
 import { useTechniciansQuery } from '../api/planningApi';
 import { SNAP_MINUTES } from '../geometry';
 import TechnicianPicker from './TechnicianPicker';
-import Column from '../../../components/Column';
 
 const USUAL_DURATIONS = [120, 240, 480];
 
 /** Who goes, when, and for how long. */
 export default function SlotFields({ form }) {
   const { timeZone } = useCompany();
+  const { fontScale } = useWindowDimensions();
   const openSheet = useSheet();
   const [technicianId, start, durationMin] = useWatch({
     control: form.control,
@@ -63,15 +65,16 @@ export default function SlotFields({ form }) {
         error={form.errors.technicianId?.message}
         onPress={chooseTechnician}
       />
-      <Row align="flex-start">
-        <DaySelect
-          label="Date"
-          value={day}
-          error={form.errors.start?.message}
-          grow
-          onChange={picked => setStart(picked, minutes)}
-        />
-        <Column style={{ minWidth: 128 }}>
+      <Row align="flex-start" wrap>
+        <Column style={[styles.field, { flexBasis: 188 * fontScale }]}>
+          <DaySelect
+            label="Date"
+            value={day}
+            error={form.errors.start?.message}
+            onChange={picked => setStart(picked, minutes)}
+          />
+        </Column>
+        <Column style={[styles.field, { flexBasis: 124 * fontScale }]}>
           <TimeSelect
             label="Start"
             value={minutes}
@@ -107,3 +110,7 @@ export default function SlotFields({ form }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, flexShrink: 1 },
+});

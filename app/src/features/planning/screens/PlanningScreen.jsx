@@ -131,7 +131,7 @@ export default function PlanningScreen({ navigation }) {
             />
           </Row>
         )}
-        <OfflineBanner />
+        <OfflineBanner needsConnection />
         <AlertBanners />
       </Column>
       {renderGrid()}

@@ -63,7 +63,7 @@ export default function SiteWork({ site, onAddSystem }) {
               SYSTEM_TYPE_LABELS[job.system.type],
               job.technician.name,
             )}
-            trailing={<StatusTag job={job} />}
+            tag={<StatusTag job={job} />}
             onPress={() => navigation.navigate('Intervention', { id: job.id })}
           />
         ))}

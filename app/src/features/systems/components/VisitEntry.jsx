@@ -28,7 +28,7 @@ export default function VisitEntry({ report }) {
           report.technicianName,
           formatDuration(report.minutesSpent),
         )}
-        trailing={<StatusTag job={report.visit} />}
+        tag={<StatusTag job={report.visit} />}
       />
       <Text numberOfLines={3}>{report.workDone}</Text>
       <Row gap={6} wrap>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { INTERVENTION_TYPE_LABELS } from '@zonebook/domain/interventions';
 import { formatSlot } from '@zonebook/domain/time';
-import { joinFacts } from '@zonebook/domain/words';
+import { formatPhone, joinFacts } from '@zonebook/domain/words';
 import ActionButton from '../../../components/ActionButton';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
@@ -43,7 +43,7 @@ function CurrentJob({ technician: { intervention: job, busyElsewhere } }) {
           INTERVENTION_TYPE_LABELS[job.type],
           formatSlot(job, timeZone),
         )}
-        trailing={<StatusTag job={job} />}
+        tag={<StatusTag job={job} />}
       />
     </Card>
   );
@@ -82,7 +82,7 @@ export default function TeamRow({ technician, isOpen, onPress }) {
         <Row>
           <ActionButton
             icon="call-outline"
-            title={`Call ${name}`}
+            title={`Call ${formatPhone(phone)}`}
             onPress={() => announce(links.call(phone))}
           />
         </Row>

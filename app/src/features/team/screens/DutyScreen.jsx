@@ -4,6 +4,7 @@ import Banner from '../../../components/Banner';
 import SwitchRow from '../../../components/fields/SwitchRow';
 import Heading from '../../../components/Heading';
 import ListRow from '../../../components/ListRow';
+import OfflineBanner from '../../../components/OfflineBanner';
 import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
 import { announce } from '../../../components/toasts';
@@ -36,7 +37,7 @@ export default function DutyScreen() {
   }
 
   return (
-    <Screen>
+    <Screen banner={<OfflineBanner needsConnection />}>
       <RowGroup>
         <SwitchRow
           title="On duty"

@@ -37,7 +37,7 @@ export default function TeamMapScreen({ navigation }) {
   const [openId, setOpenId] = useState(null);
   const [pinnedId, setPinnedId] = useState(null);
 
-  // The technician whose pin was tapped comes first, where their job shows without scrolling.
+  // The technician whose pin was tapped comes first, and the list's key takes it back to its top.
   const team = itemsOf(query)
     ?.map(technician => ({
       ...technician,
@@ -94,6 +94,7 @@ export default function TeamMapScreen({ navigation }) {
         />
       )}
       <List
+        key={pinnedId}
         joined
         query={query}
         items={team}

@@ -28,7 +28,7 @@ export default function FileDetails({ file, onShowVersion }) {
       tone={version.id === file.id ? 'accent' : 'neutral'}
       title={`Version ${version.version}`}
       detail={credit(version)}
-      trailing={
+      tag={
         version.replacedAt ? (
           <Tag label="Old" />
         ) : (
