@@ -3,6 +3,7 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { addMinutes } from 'date-fns/addMinutes';
 import { format } from 'date-fns/format';
+import { isEqual } from 'date-fns/isEqual';
 
 const DAY_MINUTES = 24 * 60;
 const DAY_MS = DAY_MINUTES * 60_000;
@@ -65,12 +66,19 @@ export function weekOf(day) {
   return Array.from({ length: 7 }, (_, index) => shiftDay(monday, index));
 }
 
-/** The instant at which the zone's clocks show `minutes` past midnight on `day`. */
+/**
+ * The instant at which the zone's clocks show `minutes` past midnight on `day`. When the
+ * clocks change, a time that comes twice is the first, and one that is skipped comes later.
+ */
 export function instantAt(day, minutes, timeZone) {
-  const [year, month, date] = day.split('-').map(Number);
-  const local = new TZDate(year, month - 1, date, 0, minutes, timeZone);
+  const shown = addMinutes(day, minutes);
+  // TZDate's constructor is an hour out around a clock change in the machine's own zone.
+  const [byOldOffset, byNewOffset] = [-DAY_MINUTES, DAY_MINUTES].map(shift =>
+    addMinutes(shown, -offsetAt(addMinutes(shown, shift), timeZone)),
+  );
+  const isShown = instant => isEqual(onClocks(instant, timeZone), shown);
 
-  return new Date(local.getTime());
+  return [byOldOffset, byNewOffset].find(isShown) ?? byOldOffset;
 }
 
 /** What the zone's clocks show at an instant, in minutes past midnight. */

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { dayOf, instantAt, minutesOfDay, nameDay } from '../time.js';
 
 test.each([
@@ -6,6 +7,30 @@ test.each([
   ['2027-10-31', '2027-10-31T09:00:00.000Z'],
 ])('09:00 in London on %s is %s', (day, instant) => {
   expect(instantAt(day, 9 * 60, 'Europe/London').toISOString()).toBe(instant);
+});
+
+test.each([
+  ['is skipped', '2027-03-28', '2027-03-28T01:30:00.000Z'],
+  ['comes twice', '2027-10-31', '2027-10-31T00:30:00.000Z'],
+])('01:30 in London, when it %s on %s, is %s', (_case, day, instant) => {
+  expect(instantAt(day, 90, 'Europe/London').toISOString()).toBe(instant);
+});
+
+test('a clock change in the machine’s own zone does not shift the company’s time', () => {
+  const script = `
+    import { instantAt } from '${new URL('../time.js', import.meta.url)}';
+    process.stdout.write(instantAt('2027-03-14', 180, 'Europe/London').toISOString());`;
+
+  const instant = execFileSync(
+    process.execPath,
+    ['--input-type=module', '--eval', script],
+    {
+      env: { TZ: 'America/Los_Angeles' },
+      encoding: 'utf8',
+    },
+  );
+
+  expect(instant).toBe('2027-03-14T03:00:00.000Z');
 });
 
 test('an instant is read on the company’s clock', () => {
