@@ -2,7 +2,7 @@
 import { isMatch } from 'date-fns/isMatch';
 import { parseISO } from 'date-fns/parseISO';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
-import { boolean, lazy, mixed, number, string } from 'yup';
+import { array, boolean, lazy, mixed, number, string } from 'yup';
 import { MAX_LENGTH, YEAR } from './limits.js';
 import { isTimeZone } from './time.js';
 
@@ -10,10 +10,10 @@ const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const E164 = /^\+[1-9]\d{6,14}$/;
 const ENDS_IN_DOMAIN = /\.[a-z0-9-]{2,}$/;
 const DAY = /^\d{4}-\d{2}-\d{2}$/;
-const ZONED_INSTANT = /T.+(Z|[+-]\d{2}:?\d{2})$/;
+const ZONED_INSTANT = /^[\d-]+T[\d:.,]+(Z|[+-]\d{2}:?\d{2})$/;
 
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
-const UNSTORABLE = /[\0\p{Surrogate}]/u;
+const UNSTORABLE = /[\0\p{Surrogate}]/gu;
 
 const blankToNull = value => (value === '' ? null : value);
 const isPlausibleYear = year => year >= YEAR.min && year <= YEAR.max;
@@ -22,6 +22,9 @@ const ifText = change => value =>
   typeof value === 'string' ? change(value) : value;
 
 export const isId = value => UUID.test(value);
+
+/** A keyboard that stops at a field's length can leave half of an emoji. */
+export const storable = text => text.replace(UNSTORABLE, '');
 
 /** Text kept exactly as typed. */
 export const exactText = maxLength =>
@@ -32,17 +35,17 @@ export const exactText = maxLength =>
     .test(
       'storable',
       'This holds a hidden character that cannot be saved. Type it again.',
-      value => !UNSTORABLE.test(value),
+      value => !value || value === storable(value),
     );
 
 export const paragraph = maxLength =>
   exactText(maxLength).transform(
-    ifText(value => value.replace(/\r\n?/g, '\n').trim()),
+    ifText(value => storable(value).replace(/\r\n?/g, '\n').trim()),
   );
 
 export const line = (maxLength = MAX_LENGTH.name) =>
   exactText(maxLength).transform(
-    ifText(value => value.replace(/\s+/g, ' ').trim()),
+    ifText(value => storable(value).replace(/\s+/g, ' ').trim()),
   );
 
 export const id = (message = 'This is not a valid id.') =>
@@ -67,6 +70,14 @@ export const numberIn = ({ min, max }, message) =>
 
 export const wholeNumberIn = (range, message) =>
   numberIn(range, message).integer(message);
+
+export const list = (entry, most, tooLongMessage) =>
+  array(entry)
+    // Too long a list is refused without checking each of its entries.
+    .transform(value =>
+      Array.isArray(value) ? value.slice(0, most + 1) : value,
+    )
+    .max(most, tooLongMessage);
 
 export function email() {
   const message = 'Enter an e-mail address such as name@example.com.';

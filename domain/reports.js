@@ -1,5 +1,13 @@
-import { array, object, string } from 'yup';
-import { flag, id, instant, line, paragraph, wholeNumberIn } from './fields.js';
+import { object, string } from 'yup';
+import {
+  flag,
+  id,
+  instant,
+  line,
+  list,
+  paragraph,
+  wholeNumberIn,
+} from './fields.js';
 import { MAX_BYTES, MAX_COUNT, MAX_LENGTH, MINUTES_SPENT } from './limits.js';
 import { formatDuration } from './words.js';
 
@@ -27,12 +35,13 @@ export const reportFileName = ({ number }) =>
 export const describePart = ({ name, qty }) => `${qty} × ${name}`;
 
 const listOf = (entry, most, name) =>
-  array(entry.typeError(`Check the ${name}.`).required(`Check the ${name}.`))
-    // Too long a list is refused without checking each of its entries.
-    .transform(list => (Array.isArray(list) ? list.slice(0, most + 1) : list))
+  list(
+    entry.typeError(`Check the ${name}.`).required(`Check the ${name}.`),
+    most,
+    `A report takes at most ${most} ${name}.`,
+  )
     .typeError(`Send the ${name} as a list.`)
-    .nonNullable(`Send the ${name} as a list.`)
-    .max(most, `A report takes at most ${most} ${name}.`);
+    .nonNullable(`Send the ${name} as a list.`);
 
 export const checkSchema = object({
   item: line(MAX_LENGTH.checklistItem).required('Say what is checked.'),

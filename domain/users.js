@@ -1,5 +1,5 @@
-import { array, object } from 'yup';
-import { choice, email, flag, id } from './fields.js';
+import { object } from 'yup';
+import { choice, email, flag, id, list } from './fields.js';
 import { MAX_COUNT } from './limits.js';
 import { ROLES } from './roles.js';
 
@@ -13,11 +13,11 @@ export const inviteSchema = object({
 export const accessChangesSchema = object({
   role: role().optional(),
   active: flag(),
-  siteScope: array(id().required('Choose sites from the list.'))
+  siteScope: list(
+    id().required('Choose sites from the list.'),
+    MAX_COUNT.sitesInScope,
+    `Choose at most ${MAX_COUNT.sitesInScope} sites.`,
+  )
     .typeError('Choose sites from the list.')
-    .max(
-      MAX_COUNT.sitesInScope,
-      `Choose at most ${MAX_COUNT.sitesInScope} sites.`,
-    )
     .nullable(),
 });

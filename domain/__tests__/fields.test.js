@@ -41,3 +41,18 @@ test('a day that the calendar lacks is refused', () => {
 test('a time with no zone is refused', () => {
   expect(instant().isValidSync('2027-01-07T09:00:00')).toBe(false);
 });
+
+test.each([
+  ['half of an emoji', 'Fixed 👍'.slice(0, -1)],
+  ['a NUL', 'Fix\0ed'],
+])('a line loses %s, which cannot be stored', (_case, typed) => {
+  expect(line().validateSync(typed)).toBe('Fixed');
+});
+
+test('a line keeps a whole emoji', () => {
+  expect(line().validateSync('Fixed 👍')).toBe('Fixed 👍');
+});
+
+test('a megabyte of text is refused as a time, without stalling the server', () => {
+  expect(instant().isValidSync('T'.repeat(1_000_000))).toBe(false);
+});
