@@ -1,4 +1,10 @@
-import { givenCompany, siteInput } from '@zonebook/dev/testing/given';
+import { attach } from '@zonebook/dev/testing/actions';
+import {
+  givenCompany,
+  givenSite,
+  givenSystem,
+  siteInput,
+} from '@zonebook/dev/testing/given';
 import { server } from '@zonebook/dev/testing/testServer';
 import { MAX_BYTES } from '@zonebook/domain/limits';
 import { attempts } from '../db/schema/attempts.js';
@@ -100,4 +106,34 @@ test('an unknown field is ignored', async () => {
   const { body } = await office.patch('/me', { name: 'Owen', role: 'admin' });
 
   expect(body).toMatchObject({ name: 'Owen', role: 'office' });
+});
+
+test('a huge list is refused with its limit', async () => {
+  const { admin, manager } = await givenCompany();
+
+  const response = await admin.patch(`/users/${manager.id}`, {
+    siteScope: Array(200_000).fill(1),
+  });
+
+  expect(response.body.error.fields).toMatchObject({
+    siteScope: 'Choose at most 1000 sites.',
+  });
+});
+
+test('a form field with brackets in its name is refused', async () => {
+  const { manager, system } = await givenSystem();
+
+  const response = await attach(manager, system, { 'sizeBytes[a]': '1' });
+
+  expect(response.status).toBe(422);
+});
+
+test('text in place of a site’s customer is refused', async () => {
+  const { manager, site } = await givenSite();
+
+  const response = await manager.patch(`/sites/${site.id}`, {
+    customer: 'Hana',
+  });
+
+  expect(response.status).toBe(422);
 });

@@ -1,9 +1,19 @@
 import { MAX_BYTES } from '@zonebook/domain/limits';
 import { formatBytes } from '@zonebook/domain/words';
-import { ApiError, tooLarge } from './errors.js';
+import { ApiError, idInUse, notFound, tooLarge } from './errors.js';
+
+const FOREIGN_KEY_VIOLATION = '23503';
+const UNIQUE_VIOLATION = '23505';
+
+// Every write is checked first, so these two mean that another request won a race.
+const hasLostItsParent = ({ cause }) => cause?.code === FOREIGN_KEY_VIOLATION;
+const hasLostItsId = ({ cause }) =>
+  cause?.code === UNIQUE_VIOLATION && cause.constraint.endsWith('_pkey');
 
 export function toApiError(error) {
   if (error instanceof ApiError) return error;
+  if (hasLostItsParent(error)) return notFound();
+  if (hasLostItsId(error)) return idInUse();
 
   if (error.type === 'entity.too.large') {
     return tooLarge(
@@ -20,7 +30,8 @@ export function toApiError(error) {
       'The server’s storage is full. Try again later.',
     );
   }
-  if (error.status >= 400 && error.status < 500) {
+  // Express gives a stored file that is missing a 404, but that fault is ours.
+  if (error.status >= 400 && error.status < 500 && !error.syscall) {
     return new ApiError(
       error.status,
       'malformed',
@@ -43,5 +54,7 @@ export const answerErrors = logger => (err, req, res, _next) => {
     res.destroy();
     return;
   }
+  // A download that fails has already set the headers of its file.
+  res.set('Cache-Control', 'no-store').removeHeader('Content-Disposition');
   res.status(status).type('json').json({ error: { code, message, fields } });
 };

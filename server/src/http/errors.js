@@ -20,6 +20,12 @@ export const notFound = () =>
 export const conflict = (code, message, fields) =>
   new ApiError(409, code, message, fields);
 
+export const idInUse = () =>
+  conflict(
+    'id_in_use',
+    'This was already saved, with other details. Go back and open it to change them.',
+  );
+
 export const tooLarge = message => new ApiError(413, 'too_large', message);
 
 export const wrongType = message => new ApiError(415, 'wrong_type', message);

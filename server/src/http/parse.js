@@ -31,3 +31,13 @@ export function parse(schema, input = {}) {
     throw invalid(fields);
   }
 }
+
+/** A form's fields are plain values, but multer makes an object of one named "a[b]". */
+export function parseForm(schema, fields = {}) {
+  const entries = Object.entries(fields).map(([name, value]) => [
+    name,
+    typeof value === 'object' ? null : value,
+  ]);
+
+  return parse(schema, Object.fromEntries(entries));
+}

@@ -7,7 +7,7 @@ import { MAX_BYTES } from '@zonebook/domain/limits';
 import { FILE_READERS, MANAGERS } from '@zonebook/domain/roles';
 import { Router } from 'express';
 import { allow } from '../../http/allow.js';
-import { parse } from '../../http/parse.js';
+import { parse, parseForm } from '../../http/parse.js';
 import { receiveForm } from '../files/receiveForm.js';
 import { addAttachment } from './addAttachment.js';
 import { setWithdrawn, updateAttachment } from './editAttachment.js';
@@ -29,7 +29,7 @@ export function attachmentRoutes(services) {
         addAttachment(
           services,
           req.member,
-          parse(attachmentSchema, fields),
+          parseForm(attachmentSchema, fields),
           file,
         ),
     );

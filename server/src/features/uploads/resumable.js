@@ -24,6 +24,9 @@ function fromTusError(error) {
     return tooLarge(
       `This file is over the limit of ${formatBytes(MAX_BYTES.attachment)}.`,
     );
+  // tus answers 501 to an extension that we don't offer.
+  if (error.status_code === 501)
+    return new ApiError(400, 'upload_refused', error.body.trim());
   if (error.status_code < 500)
     return new ApiError(error.status_code, 'upload_refused', error.body.trim());
 

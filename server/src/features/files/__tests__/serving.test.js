@@ -10,7 +10,10 @@ async function givenFile(fields) {
     ...fields,
   });
 
-  return { fetchIt: () => download(manager, `/files/${storageKey}`) };
+  return {
+    storageKey,
+    fetchIt: () => download(manager, `/files/${storageKey}`),
+  };
 }
 
 test('an original comes back byte for byte, also after the sweep', async () => {
@@ -65,4 +68,24 @@ test('an SVG is a sandboxed download, never a page', async () => {
     'content-security-policy': "default-src 'none'; sandbox",
     'x-content-type-options': 'nosniff',
   });
+});
+
+test('a range past the end is refused, and that answer is not cached', async () => {
+  const { fetchIt } = await givenFile();
+
+  const response = await fetchIt().set('Range', 'bytes=999999-');
+
+  expect([response.status, response.get('Cache-Control')]).toEqual([
+    416,
+    'no-store',
+  ]);
+});
+
+test('a file that is missing from storage is the server’s fault', async () => {
+  const { storageKey, fetchIt } = await givenFile();
+  await server.services.storage.remove(storageKey);
+
+  const response = await fetchIt();
+
+  expect(response.status).toBe(500);
 });

@@ -127,6 +127,14 @@ test('an upload over the limit is refused as it begins', async () => {
   expect(response.status).toBe(413);
 });
 
+test('a part of tus that the server lacks is a refusal, not a crash', async () => {
+  const { manager } = await givenSystem();
+
+  const response = await begin(manager, MB).set('Upload-Concat', 'partial');
+
+  expect(response.status).toBe(400);
+});
+
 test.each([
   [6, true],
   [8, false],
