@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { requireSite, requireSystem } from '../../access/records.js';
+import {
+  requireIntervention,
+  requireSite,
+  requireSystem,
+} from '../../access/records.js';
 import { interventions } from '../../db/schema/interventions.js';
 import { invalid } from '../../http/errors.js';
+import { asRepeat } from '../../http/repeats.js';
 import { syncEventLater } from '../calendar/syncEvent.js';
 import { getIntervention } from '../interventions/getIntervention.js';
 import { announceVisit } from '../notices/queueNotice.js';
@@ -33,7 +38,8 @@ export async function planIntervention(
   await db.transaction(async tx => {
     await requirePlace(tx, member, fields);
     const technician = await lockTechnician(tx, member, fields.technicianId);
-    if (await tx.$count(interventions, eq(interventions.id, id))) return;
+    if (await tx.$count(interventions, eq(interventions.id, id)))
+      return asRepeat(await requireIntervention(tx, member, id), fields);
 
     requireAssignable(technician, fields.siteId);
     if (!allowOverlap) await requireFreeSlot(tx, member, fields);

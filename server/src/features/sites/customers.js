@@ -1,10 +1,12 @@
 import { foldForSearch } from '@zonebook/domain/search';
-import { and, eq, notExists } from 'drizzle-orm';
-import { visibleCustomers } from '../../access/conditions.js';
+import { and, eq, not, notExists } from 'drizzle-orm';
+import { visibleCustomers, visibleSites } from '../../access/conditions.js';
 import { requireRecord } from '../../access/records.js';
 import { pageBy, toPage } from '../../db/paging.js';
 import { holdsWords } from '../../db/search.js';
 import { customers, sites } from '../../db/schema/sites.js';
+import { forbidden } from '../../http/errors.js';
+import { holdsAll } from '../../http/repeats.js';
 
 export const customerFields = {
   id: customers.id,
@@ -80,12 +82,28 @@ async function updateCustomer(tx, before, details) {
   return customer;
 }
 
+/** Reports go to the customer's address, so changing it reaches every site of theirs. */
+async function requireAllTheirSites(tx, member, customerId) {
+  const isHidden = and(
+    eq(sites.customerId, customerId),
+    not(visibleSites(member)),
+  );
+
+  if (await tx.$count(sites, isHidden))
+    throw forbidden(
+      'This customer also has sites that you have no access to. Ask an administrator to change their details.',
+    );
+}
+
 /** Gives a site's customer: a new one, a chosen one, or a chosen one with new details. */
 export async function saveCustomer(tx, member, customerId, details) {
   if (!customerId) return createCustomer(tx, member, details);
 
   const customer = await requireCustomer(tx, member, customerId);
-  return details ? updateCustomer(tx, customer, details) : customer;
+  if (!details || holdsAll(customer, details)) return customer;
+
+  await requireAllTheirSites(tx, member, customerId);
+  return updateCustomer(tx, customer, details);
 }
 
 /** Customers are reached through their sites, so one with none left is forgotten. */

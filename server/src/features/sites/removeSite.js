@@ -6,6 +6,7 @@ import { interventions } from '../../db/schema/interventions.js';
 import { members } from '../../db/schema/members.js';
 import { sites } from '../../db/schema/sites.js';
 import { systems } from '../../db/schema/systems.js';
+import { lockCompany } from '../company/company.js';
 import { removeFilesLater } from '../files/jobs.js';
 import { forgetCustomerWithoutSites } from './customers.js';
 
@@ -37,6 +38,8 @@ async function deleteSite(tx, member, site) {
 /** Deletes a site that never had an intervention, and archives any other. */
 export function removeSite(db, member, id) {
   return db.transaction(async tx => {
+    // Nobody may add the site to a member's scope, or choose its customer, meanwhile.
+    await lockCompany(tx, member);
     const site = await requireSite(tx, member, id, { lock: true });
 
     if (await tx.$count(interventions, eq(interventions.siteId, id))) {

@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { siteSchema } from '@zonebook/domain/sites';
+import { customerSchema, siteSchema } from '@zonebook/domain/sites';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { requireSite } from '../../access/records.js';
 import { members } from '../../db/schema/members.js';
 import { sites } from '../../db/schema/sites.js';
 import { parse } from '../../http/parse.js';
+import { asRepeat } from '../../http/repeats.js';
+import { getProfile } from '../auth/profile.js';
+import { lockCompany } from '../company/company.js';
 import {
   forgetCustomerWithoutSites,
   requireCustomer,
@@ -30,31 +33,41 @@ async function toSiteRow(
 
 /** A manager limited to some sites gains the ones they create. */
 async function widenScope(tx, member, siteId) {
-  const [widened] = await tx
+  await tx
     .update(members)
     .set({ siteScope: sql`array_append(${members.siteScope}, ${siteId})` })
-    .where(and(eq(members.id, member.id), isNotNull(members.siteScope)))
-    .returning({ siteScope: members.siteScope });
+    .where(and(eq(members.id, member.id), isNotNull(members.siteScope)));
+}
 
-  return { ...member, ...widened };
+const withLatestScope = async (db, member) =>
+  (await getProfile(db, member.id)).member;
+
+async function requireSameSite(
+  tx,
+  member,
+  id,
+  { customerId, customer = {}, ...fields },
+) {
+  const saved = await requireSite(tx, member, id);
+
+  asRepeat(saved, { ...fields, customerId: customerId ?? saved.customerId });
+  asRepeat(await requireCustomer(tx, member, saved.customerId), customer);
 }
 
 /** Sent again with the same `id`, it gives the first site and makes no second. */
 export async function createSite(db, member, { id = randomUUID(), ...site }) {
-  const creator = await db.transaction(async tx => {
-    const row = await toSiteRow(tx, member, site);
-    const [created] = await tx
-      .insert(sites)
-      .values({ ...row, id })
-      .onConflictDoNothing()
-      .returning();
-    if (created) return widenScope(tx, member, id);
+  await db.transaction(async tx => {
+    await lockCompany(tx, member);
+    if (await tx.$count(sites, eq(sites.id, id)))
+      return requireSameSite(tx, await withLatestScope(tx, member), id, site);
 
-    await forgetCustomerWithoutSites(tx, row.customerId);
-    return member;
+    await tx
+      .insert(sites)
+      .values({ ...(await toSiteRow(tx, member, site)), id });
+    await widenScope(tx, member, id);
   });
 
-  return getSite(db, creator, id);
+  return getSite(db, await withLatestScope(db, member), id);
 }
 
 /** Rules such as notifyBy span fields, so changes are checked as part of the whole site. */
@@ -66,13 +79,19 @@ async function applyChanges(tx, member, site, changes) {
   const current = customerId
     ? await requireCustomer(tx, member, customerId)
     : {};
-  const customer = changes.customer && { ...current, ...changes.customer };
+  const hasDetails =
+    changes.customer && customerSchema.isType(changes.customer);
+  const customer = hasDetails
+    ? { ...current, ...changes.customer }
+    : changes.customer;
 
   return parse(siteSchema, { ...site, ...changes, id: site.id, customer });
 }
 
 export async function updateSite(db, member, id, changes = {}) {
   await db.transaction(async tx => {
+    // A customer's new name is written to all their sites, which others may be editing.
+    await lockCompany(tx, member);
     const before = await requireSite(tx, member, id, { lock: true });
     const after = await applyChanges(tx, member, before, changes);
 

@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { requireSite, requireSystem } from '../../access/records.js';
 import { systems } from '../../db/schema/systems.js';
 import { conflict } from '../../http/errors.js';
+import { asRepeat } from '../../http/repeats.js';
 import { changesBetween, recordEdit } from '../history/recordEdit.js';
 import { getSystem } from './getSystem.js';
 
@@ -27,7 +28,11 @@ export async function createSystem(
       .values({ ...fields, id, siteId, companyId: member.companyId })
       .onConflictDoNothing()
       .returning();
-    if (!system) return;
+    if (!system)
+      return asRepeat(await requireSystem(tx, member, id), {
+        ...fields,
+        siteId,
+      });
 
     await recordEdit(tx, member, {
       systemId: id,

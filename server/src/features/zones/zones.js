@@ -8,6 +8,7 @@ import { pageBy, toPage } from '../../db/paging.js';
 import { zones } from '../../db/schema/systems.js';
 import { holdsWords } from '../../db/search.js';
 import { conflict, notFound } from '../../http/errors.js';
+import { asRepeat } from '../../http/repeats.js';
 import { changesBetween, recordEdit } from '../history/recordEdit.js';
 
 export const zoneFields = {
@@ -95,7 +96,7 @@ export function addZone(
       .values({ ...toRow(zone), companyId: member.companyId })
       .onConflictDoNothing()
       .returning(zoneFields);
-    if (!added) return lockZone(tx, member, zone);
+    if (!added) return asRepeat(await lockZone(tx, member, zone), fields);
 
     await recordEdit(tx, member, editOf(added, 'added', clock.now()));
     return added;

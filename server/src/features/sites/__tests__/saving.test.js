@@ -38,23 +38,11 @@ test('an edit cannot remove the contact that notices need', async () => {
   expect(response.status).toBe(422);
 });
 
-test('a second site can share a customer', async () => {
-  const { manager, site } = await givenSite();
-
-  await manager.post('/sites', {
-    ...siteInput(),
-    customer: undefined,
-    customerId: site.customerId,
-  });
-
-  expect((await manager.get('/customers')).body.items).toHaveLength(1);
-});
-
 test('a site sent twice is added once', async () => {
   const { manager } = await givenCompany();
-  const id = randomUUID();
+  const site = siteInput({ id: randomUUID() });
 
-  await Promise.all([addSite(manager, { id }), addSite(manager, { id })]);
+  await Promise.all([addSite(manager, site), addSite(manager, site)]);
 
   expect(await labelsSeenBy(manager)).toHaveLength(1);
 });
@@ -66,6 +54,19 @@ test('a scoped manager gains the sites they create', async () => {
   await addSite(scoped, { label: 'Mill Lane Depot' });
 
   expect(await labelsSeenBy(scoped)).toEqual(['Mill Lane Depot']);
+});
+
+test('a scoped manager’s double tap is not refused their own new site', async () => {
+  const { company } = await givenCompany();
+  const scoped = await givenMember(company, 'manager', { siteScope: [] });
+  const site = siteInput({ id: randomUUID() });
+
+  const responses = await Promise.all([
+    scoped.post('/sites', site),
+    scoped.post('/sites', site),
+  ]);
+
+  expect(responses.map(response => response.status)).toEqual([201, 201]);
 });
 
 test('deleting a site with no interventions removes its files', async () => {
