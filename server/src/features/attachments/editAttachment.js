@@ -4,7 +4,7 @@ import {
   refusalOf,
 } from '@zonebook/domain/attachments';
 import { foldForSearch } from '@zonebook/domain/search';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { requireAttachment } from '../../access/records.js';
 import { attachments } from '../../db/schema/attachments.js';
 import { conflict, invalid } from '../../http/errors.js';
@@ -66,11 +66,21 @@ export async function setWithdrawn({ db, clock }, member, id, isWithdrawn) {
     const attachment = await lockLatestVersion(tx, member, id);
     if (Boolean(attachment.withdrawnAt) === isWithdrawn) return;
 
+    // A version that was withdrawn before this one arrived stays withdrawn.
+    const sharesItsState = isWithdrawn
+      ? isNull(attachments.withdrawnAt)
+      : eq(attachments.withdrawnAt, attachment.withdrawnAt);
+
     const at = clock.now();
     await tx
       .update(attachments)
       .set({ withdrawnAt: isWithdrawn ? at : null })
-      .where(eq(attachments.firstVersionId, attachment.firstVersionId));
+      .where(
+        and(
+          eq(attachments.firstVersionId, attachment.firstVersionId),
+          sharesItsState,
+        ),
+      );
     await recordEdit(tx, member, {
       ...editOf(attachment),
       at,

@@ -22,7 +22,6 @@ async function succeed(tx, { systemId, replacesId, caption }, now) {
     });
 
   const isAVersion = eq(attachments.firstVersionId, known.firstVersionId);
-  await tx.update(attachments).set({ withdrawnAt: null }).where(isAVersion);
   const [latest] = await tx
     .update(attachments)
     .set({ replacedAt: now })

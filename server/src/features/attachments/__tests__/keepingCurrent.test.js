@@ -106,6 +106,37 @@ test('a technician cannot download any version of a withdrawn file', async () =>
   expect(response.status).toBe(403);
 });
 
+describe('a withdrawn file stays hidden from technicians', () => {
+  async function givenWithdrawnThenReplaced() {
+    const world = await givenPlan();
+    await world.manager.post(`/attachments/${world.first.id}/withdraw`);
+
+    return {
+      ...world,
+      second: await world.addPlan({ replacesId: world.first.id }),
+    };
+  }
+
+  test('when a new version of it arrives', async () => {
+    const { technician, first } = await givenWithdrawnThenReplaced();
+
+    const response = await technician.get(`/files/${first.storageKey}`);
+
+    expect(response.status).toBe(403);
+  });
+
+  test('when that new version is withdrawn and restored', async () => {
+    const { manager, technician, first, second } =
+      await givenWithdrawnThenReplaced();
+    await manager.post(`/attachments/${second.id}/withdraw`);
+    await manager.post(`/attachments/${second.id}/restore`);
+
+    const response = await technician.get(`/files/${first.storageKey}`);
+
+    expect(response.status).toBe(403);
+  });
+});
+
 test('a restored file is back on the list', async () => {
   const { manager, technician, idsSeenBy, first } = await givenPlan();
   await manager.post(`/attachments/${first.id}/withdraw`);
