@@ -17,6 +17,7 @@ import {
 /** The fields that give a job to a technician, and remember who had it. */
 export const handOver = (intervention, technicianId) => ({
   technicianId,
+  startedAt: null,
   formerTechnicianIds: distinct([
     ...intervention.formerTechnicianIds,
     intervention.technicianId,
@@ -40,10 +41,7 @@ async function applyChanges(tx, member, before, { allowOverlap, ...changes }) {
 
   if (isMoved)
     after.formerStart = min([before.start, before.formerStart ?? before.start]);
-  if (isReassigned)
-    Object.assign(after, handOver(before, after.technicianId), {
-      startedAt: null,
-    });
+  if (isReassigned) Object.assign(after, handOver(before, after.technicianId));
   await tx
     .update(interventions)
     .set(after)
@@ -59,7 +57,7 @@ async function applyChanges(tx, member, before, { allowOverlap, ...changes }) {
     await syncEventLater(tx, after);
 }
 
-/** The customer is told of a new start time. Nothing else in a notice can change. */
+/** The customer is told of a new start time, and of no other change. */
 export async function changeIntervention(db, member, id, changes) {
   await db.transaction(async tx => {
     const before = await requireIntervention(tx, member, id, { lock: true });

@@ -20,10 +20,12 @@ export async function acceptReport(db, member, id) {
       throw conflict('not_signed', 'This report is not signed yet.');
     if (report.number) return;
 
-    await tx
-      .update(interventions)
-      .set(handOver(intervention, report.technicianId))
-      .where(eq(interventions.id, interventionId));
+    if (report.technicianId !== intervention.technicianId) {
+      await tx
+        .update(interventions)
+        .set(handOver(intervention, report.technicianId))
+        .where(eq(interventions.id, interventionId));
+    }
     await completeIntervention(tx, intervention, report, 'acceptReport');
     await syncEventLater(tx, intervention);
   });

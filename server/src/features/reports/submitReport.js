@@ -1,26 +1,18 @@
-import { isDeepStrictEqual } from 'node:util';
 import { isPicture } from '@zonebook/domain/fileTypes';
 import { isOpen } from '@zonebook/domain/statuses';
 import { countOf } from '@zonebook/domain/words';
+import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
-import { and, eq, inArray, isNull, or } from 'drizzle-orm';
+import { and, eq, inArray, or } from 'drizzle-orm';
+import { visibleAttachments } from '../../access/conditions.js';
 import { attachments } from '../../db/schema/attachments.js';
 import { conflict } from '../../http/errors.js';
+import { asRepeat } from '../../http/repeats.js';
 import { claimFileKey, storeUnclaimed } from '../files/jobs.js';
 import { completeIntervention } from './completeIntervention.js';
 import { findOwnReport, reportLocked, writeOwnReport } from './ownReport.js';
 import { getReport } from './readReports.js';
 import { readSignature } from './signature.js';
-
-/** The same report again is a retry. A different one must not be told that it was saved. */
-function asRepeat(report, content) {
-  const isSame = Object.entries(content).every(([field, value]) =>
-    isDeepStrictEqual(report[field], value),
-  );
-  if (!isSame) throw reportLocked();
-
-  return report;
-}
 
 /** A job that was moved or reassigned may have been started on a phone that could not say so. */
 function requireStarted({
@@ -43,7 +35,8 @@ function requireStarted({
   );
 }
 
-async function requirePhotos(tx, { photoIds, systemId, technicianId }) {
+/** The customer and the office see a report's photos, so it cannot name just any file. */
+async function requirePhotos(tx, member, systemId, photoIds) {
   const found = await tx
     .select()
     .from(attachments)
@@ -52,8 +45,8 @@ async function requirePhotos(tx, { photoIds, systemId, technicianId }) {
         inArray(attachments.id, photoIds),
         eq(attachments.systemId, systemId),
         or(
-          isNull(attachments.withdrawnAt),
-          eq(attachments.uploadedBy, technicianId),
+          eq(attachments.uploadedBy, member.id),
+          and(eq(attachments.kind, 'photo'), visibleAttachments(member)),
         ),
       ),
     );
@@ -87,7 +80,10 @@ async function recordSigned(
       interventionId,
       { lock: true },
     );
-    if (earlier?.submittedAt) return asRepeat(earlier, content);
+    if (earlier?.submittedAt) return asRepeat(earlier, content, reportLocked);
+
+    const { photoIds = [] } = { ...earlier, ...content };
+    await requirePhotos(tx, member, intervention.systemId, photoIds);
 
     const report = await writeOwnReport(tx, member, intervention, {
       ...content,
@@ -95,7 +91,6 @@ async function recordSigned(
       submittedAt,
       editedAt: submittedAt,
     });
-    await requirePhotos(tx, report);
     await claimFileKey(tx, signatureKey);
 
     // Otherwise the job was cancelled or reassigned, and the report is held for a manager.
@@ -107,6 +102,15 @@ async function recordSigned(
   });
 }
 
+/** A phone's clock may be wrong, so its time counts only between the Start and now. */
+function timeOfSigning(member, { technicianId, startedAt }, tappedAt, now) {
+  const signedAt = min([tappedAt ?? now, now]);
+
+  return technicianId === member.id && startedAt
+    ? max([signedAt, startedAt])
+    : signedAt;
+}
+
 export async function submitReport(
   services,
   member,
@@ -114,16 +118,19 @@ export async function submitReport(
   { signature, submittedAt, ...content },
 ) {
   const { db, clock } = services;
-  const now = clock.now();
+  const { intervention, report: earlier } = await findOwnReport(
+    db,
+    member,
+    interventionId,
+  );
   const signed = {
     signature,
     content,
-    submittedAt: min([submittedAt ?? now, now]),
+    submittedAt: timeOfSigning(member, intervention, submittedAt, clock.now()),
   };
 
-  const { report: earlier } = await findOwnReport(db, member, interventionId);
   const { id } = earlier?.submittedAt
-    ? asRepeat(earlier, content)
+    ? asRepeat(earlier, content, reportLocked)
     : await recordSigned(services, member, interventionId, signed);
 
   return getReport(db, member, id);

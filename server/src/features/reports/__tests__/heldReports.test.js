@@ -85,3 +85,13 @@ test('a dismissed report leaves the banner and stays on its job', async () => {
   expect((await manager.get('/alerts')).body.heldReports).toEqual([]);
   expect((await readJob()).heldReports).toHaveLength(1);
 });
+
+test('an accepted report does not take a colleague’s Start for its own', async () => {
+  const { manager, colleague, intervention, report, readJob } =
+    await givenHeldReport('reassigned');
+  await bodyOf(colleague.post(`/interventions/${intervention.id}/start`));
+
+  await manager.post(`/reports/${report.id}/accept`);
+
+  expect((await readJob()).startedAt).toBeNull();
+});

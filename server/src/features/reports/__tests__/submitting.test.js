@@ -148,3 +148,44 @@ test('a draft cannot reach a photo of another system', async () => {
 
   expect(response.body.photos).toEqual([]);
 });
+
+test('a report cannot carry a plan out to the customer', async () => {
+  const world = await givenStartedIntervention();
+  const plan = await addAttachment(world.manager, world.system, {
+    kind: 'plan',
+  });
+
+  const response = await submit(world, { photoIds: [plan.id] });
+
+  expect(response.status).toBe(409);
+});
+
+test('a report can show a photo that was already on file', async () => {
+  const world = await givenStartedIntervention();
+  const { id } = await addAttachment(world.manager, world.system);
+
+  const response = await submit(world, { photoIds: [id] });
+
+  expect(response.body.photos).toMatchObject([{ id }]);
+});
+
+test('a report on a cancelled job opens no way back into the technical file', async () => {
+  const world = await givenIntervention({
+    intervention: { status: 'cancelled' },
+  });
+  const photo = await addAttachment(world.manager, world.system);
+
+  const response = await submit(world, { photoIds: [photo.id] });
+
+  expect(response.status).toBe(409);
+});
+
+test('a phone whose clock was reset cannot date a report before its Start', async () => {
+  const world = await givenStartedIntervention();
+
+  const response = await submit(world, { submittedAt: '1970-01-01T00:05:00Z' });
+
+  expect(response.body.submittedAt).toBe(
+    world.intervention.startedAt.toISOString(),
+  );
+});
