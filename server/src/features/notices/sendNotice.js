@@ -1,4 +1,5 @@
 import { RATES } from '@zonebook/domain/limits';
+import { NOTICE_CHANNELS } from '@zonebook/domain/sites';
 import { addSeconds } from 'date-fns/addSeconds';
 import { and, eq, isNotNull, lt } from 'drizzle-orm';
 import { mailCard } from '../../branding/mail.js';
@@ -61,6 +62,8 @@ async function deliver(services, notice) {
   const { customer, company } = visit;
   const { sms, ...card } = await wordingOf(services, notice, visit);
 
+  if (!NOTICE_CHANNELS[customer.notifyBy].includes(notice.channel))
+    throw finalError('The customer no longer wants notices this way.');
   if (notice.failedTries === 0)
     await spendDailyAllowance(services.attempts, company.id);
 
@@ -97,9 +100,11 @@ function recordFailure(db, notice, error) {
 /** Reads the visit and the customer's details as they are now, so a corrected address is used. */
 export async function sendNotice(services, { id }) {
   const { db, clock, logger } = services;
-  const isThisOne = eq(notifications.id, id);
 
-  const [notice] = await db.select().from(notifications).where(isThisOne);
+  const [notice] = await db
+    .select()
+    .from(notifications)
+    .where(eq(notifications.id, id));
   if (notice?.status !== 'queued') return;
 
   try {
@@ -112,8 +117,10 @@ export async function sendNotice(services, { id }) {
     return;
   }
 
+  // A change to the visit may have dropped the row meanwhile, but the customer has the message.
+  const sent = { status: 'sent', sentAt: clock.now(), error: null };
   await db
-    .update(notifications)
-    .set({ status: 'sent', sentAt: clock.now(), error: null })
-    .where(isThisOne);
+    .insert(notifications)
+    .values({ ...notice, ...sent })
+    .onConflictDoUpdate({ target: notifications.id, set: sent });
 }

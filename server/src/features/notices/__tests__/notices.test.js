@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals';
 import { plan } from '@zonebook/dev/testing/actions';
 import { bodyOf } from '@zonebook/dev/testing/client';
 import { givenSystem, uniqueMobile } from '@zonebook/dev/testing/given';
@@ -7,6 +8,7 @@ import { sql } from 'drizzle-orm';
 import { createSmsSender } from '../../../services/sms.js';
 
 afterEach(() => {
+  jest.restoreAllMocks();
   server.sms.isDown = false;
   server.mail.isDown = false;
 });
@@ -121,6 +123,31 @@ test('a notice that a cancellation has made untrue is not sent', async () => {
   ]);
 });
 
+test('a customer who has just asked for no notices is not sent a waiting one', async () => {
+  const { manager, site, texts } = await givenVisit('sms');
+
+  await manager.patch(`/sites/${site.id}`, { customer: { notifyBy: 'none' } });
+  await server.runJobs();
+
+  expect(texts()).toEqual([]);
+});
+
+test('a notice that goes out just as its visit is moved stays on record', async () => {
+  const { manager, path, notices } = await givenVisit('sms');
+  const { send } = server.services.sms;
+  jest.spyOn(server.services.sms, 'send').mockImplementationOnce(async sms => {
+    await manager.patch(path, { start: '2040-01-10T14:00:00Z' });
+    await send(sms);
+  });
+
+  await server.runJobs();
+
+  expect(await notices()).toMatchObject([
+    { status: 'sent' },
+    { status: 'sent' },
+  ]);
+});
+
 test('editing only the notes sends nothing', async () => {
   const { manager, visit, path, texts } = await givenVisit('sms');
   await server.runJobs();
@@ -139,7 +166,7 @@ test('a send is retried after 30 seconds, 2 minutes and 10 minutes, and no more'
   for (let tries = 0; tries < 4; tries++) {
     await server.runWaitingJobs();
     const { rows } = await server.db.execute(
-      sql`select run_at from graphile_worker.jobs`,
+      sql`select run_at from graphile_worker.jobs where attempts = 0`,
     );
     waits.push(
       ...rows.map(
