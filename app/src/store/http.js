@@ -1,3 +1,4 @@
+import { storable } from '@zonebook/domain/fields';
 import { create } from 'axios';
 
 const SILENCE_LIMIT_MS = 10_000;
@@ -25,6 +26,12 @@ function toFailure({ response, config }) {
   // The reply to a HEAD has no body to tell by.
   return config.method === 'head' ? { ...UNREACHABLE, status } : UNREACHABLE;
 }
+
+/** Our server never sends text, and its only empty 200 is the one to a HEAD. */
+const isLoginPage = ({ status, data, config }) =>
+  data === ''
+    ? status === 200 && config.method !== 'head'
+    : typeof data === 'string';
 
 /** Gives up once nothing has moved for `silenceLimitMs`, and never for being slow. */
 async function sendWatched(
@@ -87,9 +94,7 @@ export function createHttp({ device, token, onOutcome }) {
         : fail(toFailure(error));
     }
 
-    // Our server sends JSON or nothing. Text is a Wi-Fi login page.
-    if (typeof response.data === 'string' && response.data !== '')
-      return fail(UNREACHABLE);
+    if (isLoginPage(response)) return fail(UNREACHABLE);
 
     onOutcome?.(null);
     return response;
@@ -101,7 +106,7 @@ export function formRequest(fields, filePart) {
   const data = new FormData();
 
   for (const [name, value] of Object.entries(fields)) {
-    if (value !== undefined) data.append(name, String(value));
+    if (value !== undefined) data.append(name, storable(String(value)));
   }
   if (filePart) data.append('file', filePart);
 

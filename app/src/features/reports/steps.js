@@ -127,6 +127,9 @@ function withoutPhoto(step, photoId) {
 
 /** Discards a queue item. A signed report keeps its signature, and notes the missing photo. */
 export async function discardItem(queue, { id, interventionId }) {
+  // It arrived while the member was being asked, and its report may have followed.
+  if (queue.get(id)?.state === 'done') return;
+
   for (const type of ['draft', 'submit']) {
     await queue.change(stepId(type, interventionId), step =>
       withoutPhoto(step, id),

@@ -24,6 +24,7 @@ const FAULTS = {
   offline: noAnswer,
   lostReply: config => sendForReal(config).finally(() => noAnswer(config)),
   loginPage: answer('<html>Sign in to this Wi-Fi</html>'),
+  blankPage: answer(''),
   strangersJson: answer({ id: 'another', ok: true }),
   hang: config =>
     new Promise(resolve =>

@@ -1,46 +1,14 @@
-import { SIGNATURE_PREFIX } from '@zonebook/domain/reports';
-import sharp from 'sharp';
 import { isUpload, once } from '../../../runtime/__tests__/testLink';
 import { givenPhone } from '../../../runtime/__tests__/testPhone';
-import { selectMyJobs, stepId } from '../../interventions/myJobs';
 import {
-  discardItem,
-  editDraft,
-  latestDraft,
-  proposedMinutes,
-  signDraft,
-  startJob,
-  submitDraft,
-} from '../steps';
+  doTheVisit,
+  givenOfflineJob,
+  jobsOn,
+} from '../../../runtime/__tests__/testVisit';
+import { stepId } from '../../interventions/myJobs';
+import { discardItem, editDraft, latestDraft, proposedMinutes } from '../steps';
 
 const isSubmit = request => request.url.endsWith('/submit');
-const jobsOn = phone => selectMyJobs(phone.runtime.store.getState());
-
-async function givenOfflineJob() {
-  const phone = await givenPhone();
-  phone.link.fault = () => 'offline';
-
-  return { phone, job: jobsOn(phone)[0] };
-}
-
-async function doTheVisit(phone, job, photoIds = []) {
-  const ink = await sharp({
-    create: { width: 90, height: 4, channels: 3, background: 'black' },
-  })
-    .png()
-    .toBuffer();
-
-  await startJob(phone.queue, job);
-  await editDraft(phone.queue, job, () => ({
-    workDone: 'Serviced.',
-    minutesSpent: 40,
-    signerName: 'Hana',
-    photoIds,
-  }));
-  await signDraft(phone, job, SIGNATURE_PREFIX + ink.toString('base64'));
-  await submitDraft(phone, job);
-  await phone.queue.whenIdle();
-}
 
 async function givenReportWithRefusedPhoto() {
   const { phone, job } = await givenOfflineJob();
@@ -163,6 +131,20 @@ test('dropping a refused photo keeps the signature, and notes the omission', asy
     status: 'completed',
     report: { omittedPhotoCount: 1 },
   });
+});
+
+test('a photo that arrives while Discard is being confirmed stays in its report', async () => {
+  const { phone, job } = await givenOfflineJob();
+  const { id } = await phone.addPhoto({ interventionId: job.id });
+  await doTheVisit(phone, job, [id]);
+  const photo = phone.queue.get(id);
+  phone.link.fault = request => isSubmit(request) && 'lostReply';
+  await phone.runtime.workInBackground();
+
+  await discardItem(phone.queue, photo);
+  await phone.reconnect();
+
+  expect(phone.queue.get(stepId('submit', job.id)).state).toBe('done');
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import { givenPhone, photoBytes } from '../../../runtime/__tests__/testPhone';
+import { describePick, sendPick } from '../queue/picks';
 
 test.each([
   [
@@ -38,6 +39,17 @@ test('a pick outlives a kill, and is not sent until it is added', async () => {
     bytes,
     [],
   ]);
+});
+
+test('a caption cut through an emoji arrives without the broken half', async () => {
+  const phone = await givenPhone();
+  const id = await phone.pick('Panel.jpg', await photoBytes());
+  await describePick(phone.queue, id, { caption: 'Fixed 👍'.slice(0, -1) });
+
+  await sendPick(phone.queue, id);
+  await phone.queue.whenIdle();
+
+  expect(await phone.filesOnServer()).toMatchObject([{ caption: 'Fixed' }]);
 });
 
 test('a full phone says so, and nothing counts as queued', async () => {

@@ -138,6 +138,41 @@ test('a large file starts again when the server has swept its upload', async () 
   expect(await phone.filesOnServer()).toMatchObject([{ id, sizeBytes: LARGE }]);
 });
 
+test('a half-sent file that its owner may no longer send is failed, with the reason', async () => {
+  const phone = await givenPhone();
+  const { admin, technician } = phone.world;
+  phone.link.fault = request => isChunk(request) && 'offline';
+  const { id } = await phone.addPhoto({ sizeBytes: LARGE });
+  await phone.queue.whenIdle();
+  await admin.api.patch(`/users/${technician.id}`, { role: 'office' });
+
+  await phone.reconnect();
+
+  expect(phone.queue.get(id).error).toBe('You have no access to this.');
+});
+
+test('a large file whose receipt was lost is not sent all over again', async () => {
+  const phone = await givenPhone();
+  phone.link.fault = once('lostReply', isUpload);
+  const { id } = await phone.addPhoto({ sizeBytes: LARGE });
+
+  await until(() => phone.queue.get(id).state === 'done');
+
+  expect(phone.link.requests.filter(isChunk)).toHaveLength(3);
+});
+
+test('a queue that is woken after sign-out sends nothing', async () => {
+  const { phone } = await givenTriedPhoto('offline');
+  const { queue } = phone;
+  await phone.runtime.session.signOut();
+  phone.link.fault = () => null;
+
+  queue.wake();
+  await queue.whenIdle();
+
+  expect(await phone.filesOnServer()).toEqual([]);
+});
+
 test('a 401 pauses the queue until the member signs in again', async () => {
   const phone = await givenPhone();
   phone.link.fault = once(401, isUpload);

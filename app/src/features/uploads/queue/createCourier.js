@@ -13,6 +13,7 @@ export function createCourier({ device, http, records, onProgress, onSent }) {
   const backoff = createBackoff(drain);
   const transfers = new Map();
   let isRunning = false;
+  let hasStopped = false;
 
   /** A draft that was typed over while it was being sent is still to be sent. */
   const settle = (sent, outcome) =>
@@ -99,12 +100,14 @@ export function createCourier({ device, http, records, onProgress, onSent }) {
 
     /** Tries everything now, however long it was due to wait. */
     wake() {
-      isRunning = true;
+      isRunning = !hasStopped;
       backoff.releaseAll();
       drain();
     },
 
+    /** For good: a late `wake` must not send with the token of a member who has left. */
     stop() {
+      hasStopped = true;
       isRunning = false;
       backoff.releaseAll();
       [...transfers.keys()].forEach(abort);

@@ -1,7 +1,7 @@
 import { createCourier } from './createCourier';
 import { createRecords } from './createRecords';
+import { spentItems } from './spentItems';
 
-const KEEP_SENT_ITEMS_MS = 7 * 24 * 60 * 60 * 1000;
 const PHONE_IS_FULL =
   'This could not be saved on the phone. It may be full: free some space and try again.';
 
@@ -18,7 +18,7 @@ const explainingFailure = saving =>
  *              retry │   ▼ refused
  *                    failed
  *
- * Only its owner's `discard` removes an item that is not done.
+ * Only its owner's `discard` removes work that the server does not have.
  */
 export function createQueue({
   device,
@@ -29,7 +29,16 @@ export function createQueue({
   onSent,
 }) {
   const records = createRecords({ device, memberId, onChange });
-  const courier = createCourier({ device, http, records, onProgress, onSent });
+  const courier = createCourier({
+    device,
+    http,
+    records,
+    onProgress,
+    async onSent(item, receipt) {
+      if (item.type === 'submit') await tidy();
+      await onSent(item, receipt);
+    },
+  });
 
   async function change(id, changed) {
     await explainingFailure(records.change(id, changed));
@@ -44,6 +53,18 @@ export function createQueue({
     return path;
   }
 
+  async function discard(id) {
+    const filePath = records.get(id)?.filePath;
+
+    await change(id, () => null);
+    courier.abort(id);
+    if (filePath) await device.files.remove(filePath);
+  }
+
+  /** What a full phone cannot remove now goes at a later launch. */
+  const tidy = () =>
+    Promise.allSettled(spentItems(records.all()).map(({ id }) => discard(id)));
+
   return {
     all: records.all,
     get: records.get,
@@ -53,14 +74,11 @@ export function createQueue({
     stop: courier.stop,
     change,
     storeFile,
+    discard,
 
     async load() {
       await records.load();
-
-      const isLongSent = item =>
-        item.state === 'done' && item.sentAt < Date.now() - KEEP_SENT_ITEMS_MS;
-      for (const { id } of records.all().filter(isLongSent))
-        await records.change(id, () => null);
+      await tidy();
     },
 
     add: item =>
@@ -76,13 +94,5 @@ export function createQueue({
           ? { ...item, state: 'pending', error: null }
           : item,
       ),
-
-    async discard(id) {
-      const filePath = records.get(id)?.filePath;
-
-      await change(id, () => null);
-      courier.abort(id);
-      if (filePath) await device.files.remove(filePath);
-    },
   };
 }

@@ -18,14 +18,17 @@ async function sendAttachment(item, tools) {
   if ((await files.sizeOf(item.filePath)) !== fields.sizeBytes)
     throw COPY_IS_GONE;
 
-  const form = isLargeFile(item)
-    ? formRequest({ ...fields, uploadId: await sendResumable(item, tools) })
-    : {
-        ...formRequest(fields, await files.formPart(item.filePath, mime)),
-        onSent: onProgress,
-      };
+  const post = form => http({ method: 'post', url: '/attachments', ...form });
 
-  return http({ method: 'post', url: '/attachments', ...form });
+  if (isLargeFile(item)) {
+    return sendResumable(item, tools, uploadId =>
+      post(formRequest({ ...fields, uploadId })),
+    );
+  }
+  return post({
+    ...formRequest(fields, await files.formPart(item.filePath, mime)),
+    onSent: onProgress,
+  });
 }
 
 async function sendSubmit(

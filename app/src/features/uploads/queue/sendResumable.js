@@ -30,33 +30,28 @@ async function begin(item, { http, remember }) {
   return { uploadId, offset: 0 };
 }
 
-async function resumeOrBegin(item, tools) {
-  const { uploadId } = item;
-  if (!uploadId) return begin(item, tools);
-
+async function resume({ uploadId, payload }, { http }) {
   try {
-    return {
-      uploadId,
-      offset: offsetIn(
-        await tools.http({
-          method: 'head',
-          url: `/uploads/${uploadId}`,
-          headers: TUS,
-        }),
-      ),
-    };
+    const reply = await http({
+      method: 'head',
+      url: `/uploads/${uploadId}`,
+      headers: TUS,
+    });
+
+    return { uploadId, offset: offsetIn(reply) };
   } catch (failure) {
-    // Other refusals come with no reason here, and will come with one on a later request.
-    if (!isSwept(failure)) throw UNREACHABLE;
-    return begin(item, tools);
+    if (failure.status !== 403 && !isSwept(failure)) throw UNREACHABLE;
+
+    // A HEAD gives no reason. Attaching does, or the receipt if the file was already saved.
+    return { uploadId, offset: payload.sizeBytes };
   }
 }
 
-/** Sends a large file a chunk at a time, from wherever it was cut. Gives the upload's id. */
-export async function sendResumable(item, tools) {
-  const { files, http, onProgress } = tools;
-  const { uploadId, offset: resumedAt } = await resumeOrBegin(item, tools);
-
+async function sendRest(
+  item,
+  { uploadId, offset: resumedAt },
+  { files, http, onProgress },
+) {
   const sendChunk = async offset =>
     http({
       method: 'patch',
@@ -76,6 +71,23 @@ export async function sendResumable(item, tools) {
   let offset = resumedAt;
   while (offset < item.payload.sizeBytes)
     offset = offsetIn(await sendChunk(offset));
+}
 
-  return uploadId;
+/**
+ * Sends a large file a chunk at a time, from wherever it was cut.
+ * Gives the reply to `attach(uploadId)`, which makes an attachment of the upload.
+ */
+export async function sendResumable(item, tools, attach) {
+  async function complete(upload) {
+    await sendRest(item, upload, tools);
+    return attach(upload.uploadId);
+  }
+
+  try {
+    if (item.uploadId) return await complete(await resume(item, tools));
+  } catch (failure) {
+    if (!isSwept(failure) && failure.code !== 'upload_unfinished')
+      throw failure;
+  }
+  return complete(await begin(item, tools));
 }
