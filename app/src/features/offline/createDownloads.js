@@ -125,14 +125,8 @@ export function createDownloads({ device, store, isOpen }, token) {
       store.dispatch(copiesSaved(await files.list(WHOLE)));
     },
 
-    keepOnly: (storageKeys, { orSavedSince }) =>
-      remove(
-        Object.values(saved()).filter(
-          copy =>
-            !storageKeys.has(storageKeyOf(copy.name)) &&
-            copy.savedAt < orSavedSince,
-        ),
-      ),
+    keepOnly: (storageKeys, { among }) =>
+      remove(among.filter(copy => !storageKeys.has(storageKeyOf(copy.name)))),
 
     prefetch(wanted) {
       wantedNames = new Set(wanted.map(({ copy }) => copy.name));

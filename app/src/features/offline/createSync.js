@@ -1,5 +1,7 @@
 import { isTechnician } from '@zonebook/domain/roles';
 import { refetchEverything } from '../../store/api';
+import { UNREACHABLE } from '../../store/http';
+import { selectMyJobs } from '../interventions/myJobs';
 import { describeJobChanges } from './jobChanges';
 import { filesToDownload, storageKeysIn } from './snapshotFiles';
 import { synced, syncFailed } from './syncSlice';
@@ -13,28 +15,43 @@ export function createSync(
   downloads,
 ) {
   const current = () => store.getState().sync;
+  let savedSnapshot = null;
   let running = null;
   let next = null;
   let timer = null;
 
-  async function takeIn(snapshot, { etag, syncedAt }) {
-    const before = current().snapshot;
+  /** A copy made after `oldCopies` were listed may be of a file newer than the snapshot. */
+  async function takeIn({ data: snapshot, headers }, { syncedAt, oldCopies }) {
+    // Some Wi-Fi login pages answer in JSON.
+    if (!snapshot.interventions) throw UNREACHABLE;
+
+    const messages = current().snapshot
+      ? describeJobChanges(selectMyJobs(store.getState()), snapshot)
+      : [];
 
     await session.update(snapshot);
     if (!isOpen()) return;
-    store.dispatch(synced({ snapshot, etag, syncedAt }));
+    store.dispatch(synced({ snapshot, etag: headers.etag, syncedAt }));
     store.dispatch(refetchEverything());
 
-    await device.cache.set('snapshot', { snapshot, etag });
-    await downloads.keepOnly(storageKeysIn(snapshot), {
-      orSavedSince: syncedAt,
-    });
-    for (const message of describeJobChanges(before, snapshot))
-      await device.push.show(message);
+    await downloads.keepOnly(storageKeysIn(snapshot), { among: oldCopies });
+    for (const message of messages) {
+      if (isOpen()) await device.push.show(message);
+    }
+  }
+
+  /** The time follows the snapshot, so that an old snapshot never passes for a new one. */
+  async function save({ snapshot, etag, syncedAt }) {
+    if (snapshot !== savedSnapshot)
+      await device.cache.set('snapshot', { snapshot, etag });
+    savedSnapshot = snapshot;
+
+    if (isOpen()) await device.cache.set('syncedAt', syncedAt);
   }
 
   async function syncSnapshot() {
     const syncedAt = Date.now();
+    const oldCopies = Object.values(store.getState().downloads);
     const response = await http({
       url: '/sync',
       headers: { 'If-None-Match': current().etag },
@@ -43,12 +60,12 @@ export function createSync(
     if (!isOpen()) return;
 
     if (response.status === 200)
-      await takeIn(response.data, { etag: response.headers.etag, syncedAt });
+      await takeIn(response, { syncedAt, oldCopies });
     else store.dispatch(synced({ syncedAt }));
     if (!isOpen()) return;
 
-    await device.cache.set('syncedAt', syncedAt);
     downloads.prefetch(filesToDownload(current().snapshot, syncedAt));
+    await save(current());
   }
 
   async function syncProfile() {
@@ -93,6 +110,7 @@ export function createSync(
         device.cache.get('snapshot'),
         device.cache.get('syncedAt'),
       ]).catch(() => []);
+      savedSnapshot = saved?.snapshot;
       if (saved) store.dispatch(synced({ ...saved, syncedAt }));
     },
 

@@ -87,7 +87,8 @@ export function createTracker({
 
     async report(position) {
       if (!isAllowed()) return review();
-      if (Date.now() - lastSentAt < SHORTEST_GAP_MS) return;
+      // The phone's clock may have been put back.
+      if (Math.abs(Date.now() - lastSentAt) < SHORTEST_GAP_MS) return;
 
       lastSentAt = Date.now();
       // An old position is of no use, so one that cannot go now is dropped.

@@ -73,6 +73,26 @@ test.each([
   expect(phone.pathsIn('offline')).toEqual([]);
 });
 
+test.each([
+  [
+    'is full',
+    ({ device }) =>
+      jest.spyOn(device.cache, 'set').mockRejectedValue(new Error('Full.')),
+  ],
+  [
+    'has had its clock put back',
+    () => jest.spyOn(Date, 'now').mockReturnValue(0),
+  ],
+])('a withdrawn file also leaves a phone that %s', async (_case, spoil) => {
+  const { phone, note } = await givenDownloadedNote();
+  await phone.world.manager.api.post(`/attachments/${note.id}/withdraw`);
+  spoil(phone);
+
+  await phone.runtime.refresh();
+
+  expect(phone.pathsIn('offline')).toEqual([]);
+});
+
 test('a half-finished download never counts', async () => {
   const phone = await givenPhone({ role: 'manager' });
   const note = await addNote(phone.world);

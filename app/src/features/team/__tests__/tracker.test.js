@@ -4,6 +4,8 @@ import { startJob } from '../../reports/steps';
 
 const HERE = { lat: 51.45, lng: -2.59, accuracyM: 20 };
 
+const isPosition = request => request.url === '/me/position';
+
 afterEach(() => jest.restoreAllMocks());
 
 async function givenSwitches(switches) {
@@ -43,9 +45,18 @@ test('a fix every minute is sent every five', async () => {
     await phone.runtime.reportPosition(HERE);
   }
 
-  expect(
-    phone.link.requests.filter(request => request.url === '/me/position'),
-  ).toHaveLength(3);
+  expect(phone.link.requests.filter(isPosition)).toHaveLength(3);
+});
+
+test('positions still go after the phone’s clock is put back', async () => {
+  const phone = await givenSwitches({ locationSharing: true, onDuty: true });
+  await phone.runtime.reportPosition(HERE);
+  const anHourAgo = Date.now() - 3_600_000;
+  jest.spyOn(Date, 'now').mockReturnValue(anHourAgo);
+
+  await phone.runtime.reportPosition(HERE);
+
+  expect(phone.link.requests.filter(isPosition)).toHaveLength(2);
 });
 
 test('tracking stops at sign-out', async () => {
