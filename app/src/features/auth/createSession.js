@@ -11,6 +11,13 @@ const hasLostSites = (before, after) =>
   (!before.siteScope ||
     before.siteScope.some(id => !after.siteScope.includes(id)));
 
+const hasLostAccess = (before, after) =>
+  before.role !== after.role || hasLostSites(before, after);
+
+const isSameAccount = (before, after) =>
+  before.member.id === after.member.id &&
+  before.company.id === after.company.id;
+
 /** Begins, restores and ends the member's stay on this phone. */
 export function createSession(runtime) {
   const { device, store } = runtime;
@@ -29,14 +36,20 @@ export function createSession(runtime) {
 
   /** The queue and its files are not among these: unsent work waits for its owner. */
   async function eraseTraces() {
-    await device.settings.removeItem(PROFILE_KEY);
     await Promise.allSettled([
+      device.settings.removeItem(PROFILE_KEY),
       device.secrets.forgetToken(),
       device.cache.clear(),
       device.files.removeFolder(DOWNLOADS_FOLDER),
       device.sharing.forgetCopies(),
       device.push.clear(),
     ]);
+  }
+
+  async function eraseCopies(workspace) {
+    await Promise.all([device.cache.clear(), workspace.downloads.removeAll()]);
+    store.dispatch(snapshotDropped());
+    store.dispatch(api.util.resetApiState());
   }
 
   async function end(reason) {
@@ -66,6 +79,8 @@ export function createSession(runtime) {
     },
 
     async begin({ token, ...profile }) {
+      // A full phone may have kept the last member's, which must never meet this token.
+      await device.settings.removeItem(PROFILE_KEY);
       await device.cache.clear();
       await device.secrets.saveToken(token);
       await saveProfile(profile);
@@ -80,26 +95,19 @@ export function createSession(runtime) {
         company: changes.company ?? before.company,
       };
       const { workspace } = runtime;
+      // A slow reply may be for a member who has signed out since.
+      if (!workspace || !isSameAccount(before, profile)) return;
 
       const isUnchanged =
         JSON.stringify(profile) ===
         JSON.stringify({ member: before.member, company: before.company });
-      if (!workspace || isUnchanged) return;
+      if (isUnchanged) return;
 
       store.dispatch(profileLoaded(profile));
-      await saveProfile(profile);
-
-      if (
-        profile.member.role !== before.member.role ||
-        hasLostSites(before.member, profile.member)
-      ) {
-        await Promise.all([
-          device.cache.clear(),
-          workspace.downloads.removeAll(),
-        ]);
-        store.dispatch(snapshotDropped());
-        store.dispatch(api.util.resetApiState());
-      }
+      // Erased before the profile is saved, so that after a kill the loss is noticed again.
+      if (hasLostAccess(before.member, profile.member))
+        await eraseCopies(workspace);
+      if (runtime.workspace === workspace) await saveProfile(profile);
     },
 
     signOut() {
