@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/useTheme';
 import Column from './Column';
 import Row from './Row';

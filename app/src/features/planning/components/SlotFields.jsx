@@ -8,7 +8,7 @@ import {
 } from '@zonebook/domain/time';
 import { formatDuration } from '@zonebook/domain/words';
 import { useWatch } from 'react-hook-form';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Chip from '../../../components/Chip';
 import Column from '../../../components/Column';
 import DaySelect from '../../../components/fields/DaySelect';
