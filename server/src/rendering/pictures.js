@@ -9,6 +9,8 @@ import { RENDITIONS } from './renditions.js';
 
 // Phones cannot all show a TIFF, so its preview must be sharp enough to read a plan.
 const TIFF_PREVIEW_EDGE = 4096;
+// A PDF is read as it is, so its preview need only be recognised.
+const PDF_PREVIEW_EDGE = 900;
 const LOGO_BOX = { width: 1000, height: 300 };
 
 // A buffer for each PDF would pile up faster than it is collected.
@@ -18,8 +20,8 @@ let pdfium;
 // Each file is read once, so the cache would only hold memory.
 sharp.cache(false);
 
-const fromPixels = ({ data, width, height, channels = 4 }) =>
-  sharp(data, { raw: { width, height, channels } });
+const fromPixels = ({ data, width, height }) =>
+  sharp(data, { raw: { width, height, channels: 4 } });
 
 const within = (width, height = width) => ({
   width,
@@ -28,15 +30,14 @@ const within = (width, height = width) => ({
   withoutEnlargement: true,
 });
 
-async function openFirstPage(bytes) {
+async function openFirstPage(bytes, longEdge) {
   pdfium ??= await PDFiumLibrary.init();
   const document = await pdfium.loadDocument(bytes);
 
   try {
     const page = document.getPage(0);
     const { originalWidth, originalHeight } = page.getOriginalSize();
-    const scale =
-      RENDITIONS.preview.longEdge / Math.max(originalWidth, originalHeight);
+    const scale = longEdge / Math.max(originalWidth, originalHeight);
 
     return fromPixels(await page.render({ scale, render: 'bitmap' }));
   } finally {
@@ -69,7 +70,7 @@ function readPdf(path) {
 }
 
 async function openUpright({ path, mime }) {
-  if (mime === PDF) return openFirstPage(readPdf(path));
+  if (mime === PDF) return openFirstPage(readPdf(path), PDF_PREVIEW_EDGE);
   if (mime.startsWith('image/hei')) return openHeic(readFileSync(path));
 
   return sharp(path, {
@@ -78,33 +79,26 @@ async function openUpright({ path, mime }) {
   }).autoOrient();
 }
 
+const toJpeg = (image, { longEdge, ...encoding }) =>
+  image
+    .resize(within(longEdge))
+    .flatten({ background: 'white' })
+    .jpeg(encoding)
+    .toBuffer();
+
 /** Gives each of RENDITIONS. sharp writes sRGB and leaves out EXIF, GPS included. */
 export async function makeRenditions(file) {
-  const { preview, ...smaller } = RENDITIONS;
-  const previewEdge =
-    file.mime === 'image/tiff' ? TIFF_PREVIEW_EDGE : preview.longEdge;
+  const sharper = file.mime === 'image/tiff' && { longEdge: TIFF_PREVIEW_EDGE };
+  const preview = await toJpeg(await openUpright(file), {
+    ...RENDITIONS.preview,
+    ...sharper,
+  });
 
-  const source = await openUpright(file);
-  const { data, info } = await source
-    .resize(within(previewEdge))
-    .flatten({ background: 'white' })
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const pixels = { data, ...info };
-
-  const renditions = {
-    preview: await fromPixels(pixels)
-      .jpeg({ quality: preview.quality })
-      .toBuffer(),
+  return {
+    preview,
+    print: await toJpeg(sharp(preview), RENDITIONS.print),
+    thumbnail: await toJpeg(sharp(preview), RENDITIONS.thumbnail),
   };
-  for (const [name, { longEdge, quality }] of Object.entries(smaller)) {
-    renditions[name] = await fromPixels(pixels)
-      .resize(within(longEdge))
-      .jpeg({ quality, mozjpeg: true })
-      .toBuffer();
-  }
-  return renditions;
 }
 
 export async function makeLogo(file) {
@@ -118,7 +112,7 @@ export async function makeLogo(file) {
 }
 
 export async function pictureFirstPage(pdfBytes) {
-  const page = await openFirstPage(pdfBytes);
+  const page = await openFirstPage(pdfBytes, RENDITIONS.preview.longEdge);
 
   return page.png().toBuffer();
 }

@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createWriteStream, mkdirSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import {
   mkdir,
   open,
@@ -12,12 +12,37 @@ import {
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
-const WRITE_BUFFER_BYTES = 512 * 1024;
+const WRITE_BUFFER_BYTES = 256 * 1024;
+const FLUSH_EVERY_BYTES = 4 * 1024 * 1024;
 
 /** A rename survives a power cut only once its folder is flushed. */
 async function flushFolder(path) {
   const folder = await open(path);
   await folder.sync().finally(() => folder.close());
+}
+
+/** Flushes as it goes, so that little is left to wait for after the last byte. */
+async function writeAndFlush(source, handle) {
+  const file = handle.createWriteStream({
+    flush: true,
+    highWaterMark: WRITE_BUFFER_BYTES,
+  });
+  const hash = createHash('sha256');
+  let flushedBytes = 0;
+
+  async function* hashAndFlush(chunks) {
+    for await (const chunk of chunks) {
+      hash.update(chunk);
+      yield chunk;
+      if (file.bytesWritten - flushedBytes < FLUSH_EVERY_BYTES) continue;
+
+      flushedBytes = file.bytesWritten;
+      handle.datasync().catch(error => file.destroy(error));
+    }
+  }
+
+  await pipeline(source, hashAndFlush, file);
+  return { sizeBytes: file.bytesWritten, sha256: hash.digest('hex') };
 }
 
 async function removeOlderThan(folder, instant) {
@@ -42,28 +67,13 @@ export function createStorage({ storageDir }) {
   /** Streams bytes to disk and gives `{ path, sizeBytes, sha256 }`, to `keep` or `discard`. */
   async function receive(source) {
     const path = join(incomingDir, randomUUID());
-    const hash = createHash('sha256');
-    const handle = await open(path, 'wx');
-    const file = createWriteStream(null, {
-      fd: handle,
-      flush: true,
-      highWaterMark: WRITE_BUFFER_BYTES,
-    });
-
-    async function* hashing(chunks) {
-      for await (const chunk of chunks) {
-        hash.update(chunk);
-        yield chunk;
-      }
-    }
 
     try {
-      await pipeline(source, hashing, file);
+      return { path, ...(await writeAndFlush(source, await open(path, 'wx'))) };
     } catch (error) {
       await discard({ path });
       throw error;
     }
-    return { path, sizeBytes: file.bytesWritten, sha256: hash.digest('hex') };
   }
 
   /** The file appears under its key whole or not at all. */

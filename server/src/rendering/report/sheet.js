@@ -76,13 +76,11 @@ export function createSheet({ palette, info }) {
         ...options
       } = {},
     ) {
-      doc
-        .fillColor(color)
-        .text(printable(text, FONTS.regular), x, y, {
-          ...choose(style),
-          width,
-          ...options,
-        });
+      doc.fillColor(color).text(printable(text, FONTS.regular), x, y, {
+        ...choose(style),
+        width,
+        ...options,
+      });
     },
 
     rule(y, color = palette.hairline) {
