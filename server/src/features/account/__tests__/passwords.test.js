@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals';
 import { codeMailedTo } from '@zonebook/dev/testing/actions';
 import { clientFor, visitor } from '@zonebook/dev/testing/client';
 import {
@@ -58,6 +59,23 @@ test('a new password ends the other sessions, but not this one', async () => {
     (await otherPhone.get('/me')).status,
     (await office.get('/me')).status,
   ]).toEqual([401, 200]);
+});
+
+test('a sign-in that a new password overtakes gets no session', async () => {
+  const { manager } = await givenCompany();
+  // The attempt is refunded just after the old password has been found right.
+  jest
+    .spyOn(server.services.attempts, 'refund')
+    .mockImplementationOnce(() =>
+      manager.post('/me/password', {
+        currentPassword: PASSWORD,
+        newPassword: NEW_PASSWORD,
+      }),
+    );
+
+  const response = await signIn(manager.email, PASSWORD);
+
+  expect(response.status).toBe(401);
 });
 
 test('the mailed code sets a new password', async () => {
