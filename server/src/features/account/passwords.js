@@ -3,7 +3,7 @@ import { hash as hashPassword, verify } from '@node-rs/argon2';
 import { and, eq, gt } from 'drizzle-orm';
 import { passwordResets } from '../../db/schema/codes.js';
 import { members } from '../../db/schema/members.js';
-import { invalid } from '../../http/errors.js';
+import { invalid, signedOut } from '../../http/errors.js';
 import { isSameSecret } from '../../services/secrets.js';
 import { endSessionsOf, openSession } from '../auth/sessions.js';
 import { mailResetCodeLater } from './jobs.js';
@@ -17,11 +17,12 @@ export async function requirePassword(
 ) {
   await attempts.spend('passwordPerAccount', member.email);
 
-  const [{ passwordHash }] = await db
+  const [account] = await db
     .select()
     .from(members)
     .where(eq(members.id, member.id));
-  if (!(await verify(passwordHash, password)))
+  if (!account?.passwordHash) throw signedOut();
+  if (!(await verify(account.passwordHash, password)))
     throw invalid({ [field]: 'That is not your password.' });
 
   await attempts.reset('passwordPerAccount', member.email);

@@ -1,7 +1,7 @@
 import { isPicture } from '@zonebook/domain/fileTypes';
 import { eq } from 'drizzle-orm';
 import { companies } from '../../db/schema/companies.js';
-import { invalid, wrongType } from '../../http/errors.js';
+import { invalid, signedOut, wrongType } from '../../http/errors.js';
 import { companyFields } from '../auth/profile.js';
 import { detectType } from '../files/detectType.js';
 import {
@@ -17,6 +17,7 @@ export async function lockCompany(tx, member) {
     .from(companies)
     .where(eq(companies.id, member.companyId))
     .for('no key update');
+  if (!company) throw signedOut();
 
   return company;
 }

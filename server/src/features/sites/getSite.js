@@ -5,6 +5,7 @@ import { requireSite } from '../../access/records.js';
 import { interventions } from '../../db/schema/interventions.js';
 import { customers, sites } from '../../db/schema/sites.js';
 import { systems } from '../../db/schema/systems.js';
+import { notFound } from '../../http/errors.js';
 import { selectInterventions } from '../interventions/summaries.js';
 import { loadSystems } from '../systems/getSystem.js';
 import { customerFields } from './customers.js';
@@ -56,5 +57,6 @@ export async function getSite(db, member, id) {
   await requireSite(db, member, id);
 
   const [site] = await loadSites(db, member, [id]);
+  if (!site) throw notFound();
   return site;
 }

@@ -8,6 +8,7 @@ import {
 import { reports } from '../../db/schema/reports.js';
 import { sites } from '../../db/schema/sites.js';
 import { systems, zones } from '../../db/schema/systems.js';
+import { notFound } from '../../http/errors.js';
 
 export const systemCounts = db => ({
   zoneCount: db.$count(zones, eq(zones.systemId, systems.id)),
@@ -53,5 +54,6 @@ export async function getSystem(db, member, id) {
   await requireSystem(db, member, id);
 
   const [system] = await loadSystems(db, member, eq(systems.id, id));
+  if (!system) throw notFound();
   return system;
 }

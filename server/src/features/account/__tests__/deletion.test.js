@@ -78,3 +78,13 @@ test('deleting the company removes its records and its files', async () => {
   ).toBe(0);
   expect((await storedIn('files')).sort()).toEqual(filesBefore.sort());
 });
+
+test('a double tap deletes the company once', async () => {
+  const { admin } = await givenLoneAdministrator();
+  const tap = () =>
+    admin.delete('/me', { password: PASSWORD, deleteCompany: true });
+
+  const responses = await Promise.all([tap(), tap()]);
+
+  expect(responses.map(response => response.status).sort()).toEqual([204, 401]);
+});
