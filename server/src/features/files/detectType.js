@@ -8,16 +8,18 @@ const TEXT_EXTENSIONS = ['csv', 'txt', 'svg'];
 const OFFICE_EXTENSIONS = ['doc', 'xls', 'ppt', 'docx', 'xlsx', 'pptx'];
 const UTF16_MARKS = ['fffe', 'feff'];
 const SAMPLE_BYTES = 8192;
+const TAB = 0x09;
 
 // The container of old and of password-protected Office files, which may not say which it is.
 const OFFICE_CONTAINER = 'application/x-cfb';
 
+/** A NUL alone does not make a file binary: panels pad the names they export with it. */
 async function holdsText(path) {
   const sample = await buffer(createReadStream(path, { end: SAMPLE_BYTES }));
+  const isBinary =
+    sample.includes(0) && sample.some(byte => byte > 0 && byte < TAB);
 
-  return (
-    !sample.includes(0) || UTF16_MARKS.includes(sample.toString('hex', 0, 2))
-  );
+  return !isBinary || UTF16_MARKS.includes(sample.toString('hex', 0, 2));
 }
 
 async function mimeByContent(path) {

@@ -119,6 +119,18 @@ test.each([
   expect(response.body.mime).toBe(mime);
 });
 
+test('a panel’s export whose names are padded with NULs is still a CSV', async () => {
+  const { manager, system } = await givenSystem();
+
+  const response = await attach(manager, system, {
+    kind: 'zoning',
+    fileName: 'Zones.csv',
+    bytes: Buffer.from('001,Hall\0\0\0\0,PIR\r\n'),
+  });
+
+  expect(response.body.mime).toBe('text/csv');
+});
+
 test('a file shorter than it was said to be is refused', async () => {
   const { manager, system } = await givenSystem();
 
