@@ -4,8 +4,7 @@ import { MAX_LENGTH, MIN_PASSWORD_LENGTH } from './limits.js';
 
 const TOO_SHORT = `Use at least ${MIN_PASSWORD_LENGTH} characters.`;
 
-export const accountEmail = () =>
-  email().required('Enter your e-mail address.');
+const accountEmail = () => email().required('Enter your e-mail address.');
 
 export const currentPassword = () =>
   exactText(MAX_LENGTH.password).required('Enter your password.');
@@ -18,7 +17,7 @@ export const newPassword = () =>
 const ownName = () => line().required('Enter your name.');
 
 /** Gives "K7QM-4XWP", however it was spaced or cased. */
-export function mailedCode() {
+function mailedCode() {
   const message = 'Enter the 8-character code from the e-mail.';
 
   return line()

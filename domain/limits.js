@@ -48,6 +48,7 @@ export const MAX_COUNT = {
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const PAGE_SIZE = 30;
+export const START_WINDOW_MINUTES = 60;
 
 export const DURATION_MINUTES = { min: 15, max: 720 };
 export const MINUTES_SPENT = { min: 1, max: 2880 };

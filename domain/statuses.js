@@ -1,4 +1,5 @@
 import { subMinutes } from 'date-fns/subMinutes';
+import { START_WINDOW_MINUTES } from './limits.js';
 import { MANAGERS } from './roles.js';
 
 export const STATUS_LABELS = {
@@ -12,9 +13,6 @@ export const STATUS_LABELS = {
 
 export const STATUSES = Object.keys(STATUS_LABELS);
 export const OPEN_STATUSES = ['planned', 'notified', 'in_progress'];
-export const DONE_STATUSES = ['completed', 'invoiced'];
-
-const START_WINDOW_MINUTES = 60;
 
 /** Every way a status can change. The server alone makes `notify`. */
 export const MOVES = {

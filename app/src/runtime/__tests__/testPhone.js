@@ -33,7 +33,7 @@ export async function photoBytes(sizeBytes = 2000) {
 }
 
 /** A company with a job that starts now. Each member has an axios `api`. */
-export async function givenWorld(fields = {}) {
+async function givenWorld(fields = {}) {
   const { data: world } = await create().post(process.env.GIVEN_URL, fields);
 
   for (const role of ['admin', 'manager', 'technician']) {
