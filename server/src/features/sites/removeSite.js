@@ -11,6 +11,13 @@ import { removeFilesLater } from '../files/jobs.js';
 import { forgetCustomerWithoutSites } from './customers.js';
 
 async function deleteSite(tx, member, site) {
+  // Waits for uploads that are being saved, so that their files are listed too.
+  await tx
+    .select({ id: systems.id })
+    .from(systems)
+    .where(eq(systems.siteId, site.id))
+    .for('update');
+
   const files = await tx
     .select({ key: attachments.storageKey })
     .from(attachments)

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addAttachment } from '@zonebook/dev/testing/actions';
+import { bodyOf } from '@zonebook/dev/testing/client';
 import {
   addSite,
   givenCompany,
@@ -9,11 +10,20 @@ import {
   givenSystem,
   siteInput,
 } from '@zonebook/dev/testing/given';
-import { storedIn } from '@zonebook/dev/testing/storage';
+import { storedIn, until } from '@zonebook/dev/testing/storage';
 import { server } from '@zonebook/dev/testing/testServer';
+import { sql } from 'drizzle-orm';
+import { recordAttachment } from '../../attachments/recordAttachment.js';
+import { storeUnclaimed } from '../../files/jobs.js';
 
 const labelsSeenBy = async (member, query) =>
   (await member.get('/sites', query)).body.items.map(site => site.label);
+
+const aRequestWaitsForALock = () =>
+  server.db.$count(
+    sql`pg_stat_activity`,
+    sql`datname = current_database() and wait_event_type = 'Lock'`,
+  );
 
 test('a customer who wants SMS needs a mobile number', async () => {
   const { manager } = await givenCompany();
@@ -78,6 +88,31 @@ test('deleting a site with no interventions removes its files', async () => {
   await server.runJobs();
 
   expect(await storedIn('files')).toEqual([]);
+});
+
+test('a file that is saved as its site is deleted is removed too', async () => {
+  const { manager, site, system } = await givenSystem();
+  const file = {
+    id: randomUUID(),
+    systemId: system.id,
+    kind: 'document',
+    fileName: 'Note.txt',
+    mime: 'text/plain',
+    sizeBytes: 4,
+    sha256: '',
+    storageKey: await storeUnclaimed(server.services, Buffer.from('Note')),
+  };
+  let deletion;
+
+  await server.db.transaction(async tx => {
+    await recordAttachment({ db: tx, clock: server.clock }, manager, file);
+    deletion = bodyOf(manager.delete(`/sites/${site.id}`));
+    await until(aRequestWaitsForALock);
+  });
+  await deletion;
+  await server.runJobs();
+
+  expect(await storedIn('files')).not.toContain(file.storageKey);
 });
 
 test('a site with an intervention is archived, not deleted', async () => {
