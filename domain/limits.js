@@ -10,6 +10,8 @@ export const MAX_BYTES = {
   logo: 5 * MB,
   signature: MB,
   jsonBody: 2 * MB,
+  signInBody: 32 * KB,
+  formField: 8 * KB,
   downloadsOnPhone: 500 * MB,
 };
 
@@ -44,6 +46,8 @@ export const MAX_COUNT = {
   reportPhotos: 40,
   sitesInScope: 1000,
   planningDays: 7,
+  countedOnBoard: 10_000,
+  formFields: 20,
 };
 
 export const MIN_PASSWORD_LENGTH = 8;

@@ -2,8 +2,9 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
 
-const REPOSITORY = join(import.meta.dirname, '../..');
+const REPOSITORY = fileURLToPath(new URL('../..', import.meta.url));
 
 /** Runs the production entry point in a process of its own, with a stack's `config`. */
 export async function startServerProcess(

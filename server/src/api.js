@@ -27,7 +27,7 @@ import { zoneRoutes } from './features/zones/routes.js';
 import { answerErrors } from './http/answerErrors.js';
 import { notFound } from './http/errors.js';
 import { logRequests } from './http/logRequests.js';
-import { readJson } from './http/parse.js';
+import { readMembersJson, readSignInJson } from './http/parse.js';
 
 const FEATURE_ROUTES = [
   healthRoutes,
@@ -65,7 +65,8 @@ export function createApi(services) {
 
   api.set('trust proxy', services.config.trustProxy);
   api.use(logRequests(services.logger), helmet(), compression(), forbidCaching);
-  api.use(identify(services.db), readJson);
+  api.use('/auth', readSignInJson);
+  api.use(identify(services.db), readMembersJson);
   api.use(FEATURE_ROUTES.map(routes => routes(services)));
   api.use((_req, _res, next) => next(notFound()));
   api.use(answerErrors(services.logger));

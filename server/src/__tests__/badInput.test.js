@@ -1,4 +1,5 @@
 import { attach } from '@zonebook/dev/testing/actions';
+import { visitor } from '@zonebook/dev/testing/client';
 import {
   givenCompany,
   givenSite,
@@ -136,4 +137,12 @@ test('text in place of a site’s customer is refused', async () => {
   });
 
   expect(response.status).toBe(422);
+});
+
+test('a large body with an ended session is a 401, so that a phone keeps it pending', async () => {
+  const response = await visitor.post('/sites', {
+    label: 'x'.repeat(MAX_BYTES.signInBody),
+  });
+
+  expect(response.status).toBe(401);
 });

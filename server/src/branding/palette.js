@@ -3,7 +3,7 @@ import { darken, getContrast, mix, readableColor } from 'polished';
 const WHITE = '#FFFFFF';
 const READABLE_CONTRAST = 4.5;
 
-export const NEUTRALS = {
+const NEUTRALS = {
   text: '#0B1B32',
   muted: '#5A6270',
   hairline: '#DDE0E5',

@@ -1,4 +1,3 @@
-import { MAX_BYTES } from '@zonebook/domain/limits';
 import { formatBytes } from '@zonebook/domain/words';
 import { ApiError, idInUse, notFound, tooLarge } from './errors.js';
 
@@ -17,7 +16,7 @@ export function toApiError(error) {
 
   if (error.type === 'entity.too.large') {
     return tooLarge(
-      `This request is over the limit of ${formatBytes(MAX_BYTES.jsonBody)}.`,
+      `This request is over the limit of ${formatBytes(error.limit)}.`,
     );
   }
   if (error.type === 'entity.parse.failed') {

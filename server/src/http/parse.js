@@ -6,10 +6,18 @@ import { invalid } from './errors.js';
 // A key such as "toString" would break the objects that yup casts.
 const isUsableKey = key => !(key in Object.prototype);
 
-export const readJson = express.json({
-  limit: MAX_BYTES.jsonBody,
-  reviver: (key, value) => (isUsableKey(key) ? value : undefined),
-});
+const jsonReader = limit =>
+  express.json({
+    limit,
+    reviver: (key, value) => (isUsableKey(key) ? value : undefined),
+  });
+
+const readLargeJson = jsonReader(MAX_BYTES.jsonBody);
+
+/** Someone who is not signed in can have only a small body read, and only to sign in. */
+export const readSignInJson = jsonReader(MAX_BYTES.signInBody);
+export const readMembersJson = (req, res, next) =>
+  req.member ? readLargeJson(req, res, next) : next();
 
 /** Gives the input as the schema cleans it, without unknown fields, or throws a 422. */
 export function parse(schema, input = {}) {

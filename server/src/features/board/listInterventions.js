@@ -1,6 +1,7 @@
+import { MAX_COUNT } from '@zonebook/domain/limits';
 import { STATUSES } from '@zonebook/domain/statuses';
 import { instantAt, shiftDay } from '@zonebook/domain/time';
-import { and, count, eq, gte, inArray, isNotNull, lt } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNotNull, lt, sql } from 'drizzle-orm';
 import { visibleInterventions } from '../../access/conditions.js';
 import { countsOf } from '../../db/grouping.js';
 import { pageBy, toPage } from '../../db/paging.js';
@@ -14,6 +15,23 @@ const whatAnInvoiceNeeds = {
   minutesSpent: reports.minutesSpent,
   parts: reports.parts,
 };
+
+/** Counting stops at a limit, so that years of invoiced jobs never slow the board. */
+function countEachStatus(db, condition) {
+  const counted = db
+    .select({ id: interventions.id })
+    .from(interventions)
+    .where(and(condition, eq(interventions.status, sql`each_status`)))
+    .orderBy(interventions.start)
+    .limit(MAX_COUNT.countedOnBoard);
+
+  return db
+    .select({
+      value: sql`each_status`,
+      count: sql`(select count(*) from ${counted} counted)`.mapWith(Number),
+    })
+    .from(sql`unnest(enum_range(null::intervention_status)) each_status`);
+}
 
 /** Newest first. `counts` gives each status under the other filters. */
 export async function listInterventions(
@@ -54,11 +72,7 @@ export async function listInterventions(
         ),
       )
       .orderBy(...page.order),
-    db
-      .select({ value: interventions.status, count: count() })
-      .from(interventions)
-      .where(and(visibleInterventions(member), matches))
-      .groupBy(interventions.status),
+    countEachStatus(db, and(visibleInterventions(member), matches)),
   ]);
 
   return {

@@ -1,10 +1,8 @@
 import { promisify } from 'node:util';
+import { MAX_BYTES, MAX_COUNT } from '@zonebook/domain/limits';
 import { formatBytes } from '@zonebook/domain/words';
 import multer from 'multer';
 import { ApiError, tooLarge } from '../../http/errors.js';
-
-const MAX_FIELDS = 20;
-const MAX_FIELD_BYTES = 8192;
 
 /**
  * Reads a multipart form, streaming its `file` to disk, and calls `use(fields, received)`.
@@ -14,15 +12,18 @@ export async function receiveForm({ storage, req, maxBytes }, use) {
   const overLimit = tooLarge(
     `This file is over the limit of ${formatBytes(maxBytes)}.`,
   );
-  if (req.get('Content-Length') > maxBytes + MAX_FIELDS * MAX_FIELD_BYTES)
+  if (
+    req.get('Content-Length') >
+    maxBytes + MAX_COUNT.formFields * MAX_BYTES.formField
+  )
     throw overLimit;
 
   const readForm = multer({
     limits: {
       fileSize: maxBytes,
       files: 1,
-      fields: MAX_FIELDS,
-      fieldSize: MAX_FIELD_BYTES,
+      fields: MAX_COUNT.formFields,
+      fieldSize: MAX_BYTES.formField,
     },
     storage: {
       _handleFile: (_req, file, done) =>

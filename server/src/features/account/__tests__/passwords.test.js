@@ -64,14 +64,12 @@ test('a new password ends the other sessions, but not this one', async () => {
 test('a sign-in that a new password overtakes gets no session', async () => {
   const { manager } = await givenCompany();
   // The attempt is refunded just after the old password has been found right.
-  jest
-    .spyOn(server.services.attempts, 'refund')
-    .mockImplementationOnce(() =>
-      manager.post('/me/password', {
-        currentPassword: PASSWORD,
-        newPassword: NEW_PASSWORD,
-      }),
-    );
+  jest.spyOn(server.services.attempts, 'refund').mockImplementationOnce(() =>
+    manager.post('/me/password', {
+      currentPassword: PASSWORD,
+      newPassword: NEW_PASSWORD,
+    }),
+  );
 
   const response = await signIn(manager.email, PASSWORD);
 
