@@ -237,3 +237,12 @@ test('the banner of a failed notice leads to its reason and to Resend', async ({
 
   await expect.poll(() => server.sms.sentTo(mobile)).toHaveLength(1);
 });
+
+test('a day of evening work opens on the evening', async ({ phoneOf }) => {
+  const intervention = { start: at(19) };
+  const { manager } = await givenIntervention({ company, intervention });
+
+  const phone = await planningOf(phoneOf, manager);
+
+  await expect(phone.control(THE_JOB)).toBeInViewport();
+});

@@ -73,7 +73,12 @@ export default function PinMap({
       role="region"
       aria-label="Map"
       onClick={pick}
-      style={{ ...style, position: 'relative', overflow: 'hidden' }}
+      style={{
+        flexShrink: 0,
+        ...style,
+        position: 'relative',
+        overflow: 'hidden',
+      }}
     >
       {TOWN}
       {pins.map(pin => (

@@ -22,9 +22,15 @@ export function dayColumns(day, technicians, jobs) {
     ]),
   );
 
+  const shortNames = [...everyone.values()].map(({ name }) => shortName(name));
+  const isUnique = name =>
+    shortNames.filter(other => other === shortName(name)).length === 1;
+
   return [...everyone.values()].map(technician => ({
     ...columnFor(technician, day),
-    title: shortName(technician.name),
+    title: isUnique(technician.name)
+      ? shortName(technician.name)
+      : technician.name,
     hint: `Show the week of ${technician.name}`,
   }));
 }

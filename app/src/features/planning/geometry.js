@@ -4,21 +4,21 @@ import { dayOf, endOf, minutesOfDay } from '@zonebook/domain/time';
 export const MINUTE_HEIGHT = 1.2;
 export const DAY_MINUTES = 24 * 60;
 export const HOURS_WIDTH = 58;
+export const RIGHT_MARGIN = 12;
 export const SNAP_MINUTES = 15;
 // Above midnight for its label, and below it for a short late job and the add button.
 export const GRID_TOP = 12;
 export const GRID_HEIGHT = GRID_TOP + DAY_MINUTES * MINUTE_HEIGHT + 88;
 
-const NARROWEST_COLUMN = 100;
+const NARROWEST_COLUMN = 92;
+const NARROWEST_SHARED_COLUMN = 132;
+const NEXT_COLUMN_SHOWN = 0.25;
 const SHORTEST_DRAWN_MINUTES = 30;
 
 export function topOf(minutes) {
   'worklet';
   return GRID_TOP + minutes * MINUTE_HEIGHT;
 }
-
-export const columnWidthFor = (viewportWidth, columnCount) =>
-  Math.max(NARROWEST_COLUMN, viewportWidth / columnCount);
 
 export function within(value, least, most) {
   'worklet';
@@ -87,14 +87,36 @@ function inLanes(parts) {
   }));
 }
 
+const partsIn = ({ technicianId, day }, jobs, timeZone) =>
+  inLanes(
+    jobs
+      .filter(job => job.technicianId === technicianId)
+      .flatMap(job => partOn(day, job, timeZone) ?? []),
+  );
+
+/**
+ * Columns are wider when jobs sit side by side. If they don't all fit, the edge of the
+ * screen cuts through one, which shows that there are more.
+ */
+export function columnWidthFor(jobs, { columns, viewportWidth, timeZone }) {
+  const isShared = columns.some(column =>
+    partsIn(column, jobs, timeZone).some(part => part.laneCount > 1),
+  );
+  const roomFor =
+    viewportWidth / (isShared ? NARROWEST_SHARED_COLUMN : NARROWEST_COLUMN);
+  if (columns.length <= roomFor)
+    return (viewportWidth - RIGHT_MARGIN) / columns.length;
+
+  return (
+    viewportWidth /
+    (Math.floor(roomFor - NEXT_COLUMN_SHOWN) + NEXT_COLUMN_SHOWN)
+  );
+}
+
 /** Gives a block for each job, which come sorted by start, in each `{ technicianId, day }` column. */
 export function layOutBlocks(jobs, { columns, columnWidth, timeZone }) {
-  return columns.flatMap(({ technicianId, day }, column) => {
-    const parts = jobs
-      .filter(job => job.technicianId === technicianId)
-      .flatMap(job => partOn(day, job, timeZone) ?? []);
-
-    return inLanes(parts).map(
+  return columns.flatMap((shown, column) =>
+    partsIn(shown, jobs, timeZone).map(
       ({ job, isContinued, from, to, lane, laneCount }) => ({
         job,
         isContinued,
@@ -104,6 +126,6 @@ export function layOutBlocks(jobs, { columns, columnWidth, timeZone }) {
         width: columnWidth / laneCount,
         height: (to - from) * MINUTE_HEIGHT,
       }),
-    );
-  });
+    ),
+  );
 }

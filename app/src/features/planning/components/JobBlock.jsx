@@ -3,17 +3,17 @@ import { isOpen, STATUS_LABELS, statusAllows } from '@zonebook/domain/statuses';
 import { formatClock } from '@zonebook/domain/time';
 import { joinFacts } from '@zonebook/domain/words';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
-import { TIGHT_TEXT_SCALE } from '../../../theme/typography';
+import { TIGHT_TEXT_SCALE, TYPE } from '../../../theme/typography';
 import { useTheme } from '../../../theme/useTheme';
 import { STATUS_TONES } from '../../interventions/looks';
 import { topOf } from '../geometry';
 import { HOLD_TO_LIFT_MS } from '../hooks/useDrag';
 
-const LINE_HEIGHT = 16;
+const FRAME_HEIGHT = 8;
 
 function describe(job, isContinued) {
   if (isContinued) return 'Continued';
@@ -26,10 +26,16 @@ function describe(job, isContinued) {
 
 function JobBlock({ block, drag, isLifted, onOpen, onLift, onRelease }) {
   const { colors, tones } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { job, isContinued, from, left, width, height } = block;
   const tone = STATUS_TONES[job.status];
   const top = topOf(from);
-  const lineCount = Math.max(1, Math.floor((height - 6) / LINE_HEIGHT));
+  const lineHeight =
+    TYPE.label.lineHeight * Math.min(fontScale, TIGHT_TEXT_SCALE);
+  const lineCount = Math.max(
+    1,
+    Math.floor((height - FRAME_HEIGHT) / lineHeight),
+  );
 
   const gesture = drag
     .gestureFor({ from, left, top, onLift: () => onLift(block), onRelease })
@@ -89,8 +95,9 @@ const styles = StyleSheet.create({
   place: { position: 'absolute', paddingHorizontal: 2, paddingVertical: 1 },
   block: {
     flex: 1,
-    paddingHorizontal: 6,
-    paddingVertical: 4,
+    paddingLeft: 5,
+    paddingRight: 2,
+    paddingTop: 3,
     borderWidth: 1,
     borderRadius: 8,
     overflow: 'hidden',

@@ -1,8 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import EmptyState from '../../../components/EmptyState';
 import { useMember } from '../../auth/hooks/useSession';
 
-export default function NoTechnicians({ onInvite }) {
-  const canInvite = useMember().role === 'admin' && onInvite;
+/** `onLeave` lets a sheet close as the Invite screen opens. */
+export default function NoTechnicians({ onLeave }) {
+  const navigation = useNavigation();
+  const canInvite = useMember().role === 'admin';
+
+  function invite() {
+    onLeave?.();
+    navigation.navigate('Invite');
+  }
 
   return (
     <EmptyState
@@ -10,14 +18,14 @@ export default function NoTechnicians({ onInvite }) {
       title="No technicians yet"
       message={
         canInvite
-          ? 'They show here once they have accepted their invite.'
+          ? 'Invite them by e-mail. Each one shows here once they have joined.'
           : 'An administrator invites them from Company, under Users.'
       }
       action={
         canInvite && {
           title: 'Invite a technician',
           icon: 'person-add-outline',
-          onPress: onInvite,
+          onPress: invite,
         }
       }
     />

@@ -1,4 +1,4 @@
-import { SYSTEM_TYPE_LABELS, systemName } from '@zonebook/domain/systems';
+import { SYSTEM_TYPE_LABELS } from '@zonebook/domain/systems';
 import { joinFacts } from '@zonebook/domain/words';
 import { useEffect } from 'react';
 import Banner from '../../../components/Banner';
@@ -32,7 +32,10 @@ export default function PlaceFields({ form, site, onAddSystem }) {
 
   const options = site?.systems.map(system => [
     system.id,
-    joinFacts(SYSTEM_TYPE_LABELS[system.type], systemName(system)),
+    joinFacts(
+      SYSTEM_TYPE_LABELS[system.type],
+      `${system.brand} ${system.model}`.trim(),
+    ),
   ]);
 
   return (

@@ -7,26 +7,26 @@ import {
   GRID_HEIGHT,
   HOURS_WIDTH,
   layOutBlocks,
-  MINUTE_HEIGHT,
+  RIGHT_MARGIN,
   tappedMinutes,
 } from '../geometry';
 import useDrag from '../hooks/useDrag';
+import useWorkInView from '../hooks/useWorkInView';
 import ColumnHeads from './ColumnHeads';
 import { HourLabels, HourLines, NowLine } from './GridLines';
 import JobBlock from './JobBlock';
 import LiftedJob from './LiftedJob';
 
-const WORKING_DAY_STARTS = 7.5 * 60;
-const RIGHT_MARGIN = 12;
-
 /**
  * Jobs in columns of `{ technicianId, day }`. `onOpen` must keep its identity, and so must
  * `columns` and `jobs` while they are the same, so that a drag redraws no other job.
+ * `page` changes once the jobs of another day or week have loaded.
  */
 export default function PlanningGrid({
   columns,
   jobs,
   timeZone,
+  page,
   firstColumn,
   onOpen,
   onPressHead,
@@ -34,7 +34,10 @@ export default function PlanningGrid({
   onDrop,
 }) {
   const width = useWindowDimensions().width - HOURS_WIDTH;
-  const columnWidth = columnWidthFor(width - RIGHT_MARGIN, columns.length);
+  const columnWidth = useMemo(
+    () => columnWidthFor(jobs, { columns, viewportWidth: width, timeZone }),
+    [jobs, columns, width, timeZone],
+  );
   const gridWidth = columns.length * columnWidth + RIGHT_MARGIN;
 
   const drag = useDrag({ columnWidth, columnCount: columns.length });
@@ -48,6 +51,8 @@ export default function PlanningGrid({
     () => layOutBlocks(jobs, { columns, columnWidth, timeZone }),
     [jobs, columns, columnWidth, timeZone],
   );
+
+  useWorkInView(drag, { page, blocks, height, firstColumn, columnWidth });
 
   const settleDrop = useEffectEvent(async slot => {
     const hasMoved =
@@ -65,19 +70,9 @@ export default function PlanningGrid({
     });
   }, [landing]);
 
-  function measure({ nativeEvent: { layout } }) {
-    if (height === 0) {
-      down.current.scrollTo({
-        y: WORKING_DAY_STARTS * MINUTE_HEIGHT,
-        animated: false,
-      });
-      across.current.scrollTo({
-        x: firstColumn * columnWidth,
-        animated: false,
-      });
-    }
-    if (layout.height > 0) setHeight(layout.height);
-  }
+  // A tab that is out of view measures nothing.
+  const measure = ({ nativeEvent: { layout } }) =>
+    layout.height > 0 && setHeight(layout.height);
 
   const tapFreeSlot = Gesture.Tap()
     .runOnJS(true)
@@ -117,6 +112,7 @@ export default function PlanningGrid({
                 <HourLines />
               </View>
             </GestureDetector>
+            <NowLine columns={columns} columnWidth={columnWidth} />
             {blocks.map(block => (
               <JobBlock
                 key={block.job.id + block.isContinued}
@@ -128,7 +124,7 @@ export default function PlanningGrid({
                 onRelease={setLanding}
               />
             ))}
-            <NowLine columns={columns} columnWidth={columnWidth} />
+
             {lifted && (
               <LiftedJob
                 block={lifted}

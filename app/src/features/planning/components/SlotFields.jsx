@@ -6,15 +6,13 @@ import {
   instantAt,
   minutesOfDay,
 } from '@zonebook/domain/time';
-import { formatDuration } from '@zonebook/domain/words';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import Chip from '../../../components/Chip';
 import Column from '../../../components/Column';
 import DaySelect from '../../../components/fields/DaySelect';
+import DurationPicker from '../../../components/fields/DurationPicker';
 import Labelled from '../../../components/fields/Labelled';
 import Select from '../../../components/fields/Select';
-import Stepper from '../../../components/fields/Stepper';
 import TimeSelect from '../../../components/fields/TimeSelect';
 import { itemsOf } from '../../../components/List';
 import Row from '../../../components/Row';
@@ -45,7 +43,6 @@ export default function SlotFields({ form }) {
   ];
   const setStart = (...local) =>
     form.change('start', instantAt(...local, timeZone).toISOString());
-  const setDuration = duration => form.change('durationMin', duration);
 
   async function chooseTechnician() {
     const chosen = await openSheet(TechnicianPicker, {
@@ -86,26 +83,13 @@ export default function SlotFields({ form }) {
         label="Duration"
         hint={`Ends at ${formatTime(endOf({ start, durationMin }), timeZone)}.`}
       >
-        <Row justify="space-between" wrap>
-          <Stepper
-            label="time"
-            value={durationMin}
-            {...DURATION_MINUTES}
-            step={SNAP_MINUTES}
-            format={formatDuration}
-            onChange={setDuration}
-          />
-          <Row gap={6}>
-            {USUAL_DURATIONS.map(usual => (
-              <Chip
-                key={usual}
-                title={formatDuration(usual)}
-                selected={usual === durationMin}
-                onPress={() => setDuration(usual)}
-              />
-            ))}
-          </Row>
-        </Row>
+        <DurationPicker
+          value={durationMin}
+          {...DURATION_MINUTES}
+          step={SNAP_MINUTES}
+          usual={USUAL_DURATIONS}
+          onChange={duration => form.change('durationMin', duration)}
+        />
       </Labelled>
     </>
   );

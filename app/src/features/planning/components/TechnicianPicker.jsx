@@ -36,7 +36,13 @@ export default function TechnicianPicker({ isFilter, onClose }) {
           onChange={setSearch}
         />
       }
-      empty={search ? <NoMatch search={search} /> : <NoTechnicians />}
+      empty={
+        search ? (
+          <NoMatch search={search} />
+        ) : (
+          <NoTechnicians onLeave={onClose} />
+        )
+      }
       renderItem={({ choice }) => (
         <ListRow
           leading={

@@ -1,5 +1,4 @@
 import { formatSlot, instantAt } from '@zonebook/domain/time';
-import { isEqual } from 'date-fns/isEqual';
 import { showDone, showFailure } from '../../../components/toasts';
 import useConfirm from '../../../components/useConfirm';
 import useClock from '../../auth/hooks/useClock';
@@ -7,7 +6,7 @@ import {
   useChangeInterventionMutation,
   useFindClashMutation,
 } from '../api/planningApi';
-import { noticePromise } from '../noticePromise';
+import { describeMove } from '../describeMove';
 import useOverlapQuestion from './useOverlapQuestion';
 
 /** Gives `move(job, column, minutes)`, which asks once and then saves a drop. */
@@ -19,16 +18,15 @@ export default function useMoveJob() {
   const [changeIntervention] = useChangeInterventionMutation();
 
   function describe(job, slot, technicianName) {
-    const sentences = [
-      `${clock.day(slot.start)}, ${formatSlot(slot, clock.timeZone)}, with ${technicianName}.`,
-      isEqual(slot.start, job.start)
-        ? 'The time is the same, so the customer gets no notice.'
-        : noticePromise(job.customer),
-      job.status === 'in_progress' &&
-        'It has been started, and goes back to planned.',
-    ];
+    const when = `${clock.day(slot.start)}, ${formatSlot(slot, clock.timeZone)}`;
+    const effects = describeMove({
+      job,
+      slot,
+      customer: job.customer,
+      now: clock.now,
+    });
 
-    return sentences.filter(Boolean).join(' ');
+    return `${when}, with ${technicianName}. ${effects}`;
   }
 
   async function move(job, { day, technicianId, technicianName }, minutes) {

@@ -23,13 +23,13 @@ import {
 } from '../api/planningApi';
 import PlaceFields from '../components/PlaceFields';
 import SlotFields from '../components/SlotFields';
+import { describeMove } from '../describeMove';
 import useOverlapQuestion from '../hooks/useOverlapQuestion';
-import { noticePromise } from '../noticePromise';
 
 /** Edits `job`, or plans a new one from whichever of its fields the params already hold. */
 export default function InterventionFormScreen({ navigation, route }) {
   const { job, ...known } = route.params;
-  const { today, timeZone } = useClock();
+  const { now, today, timeZone } = useClock();
   const saveAsking = useOverlapQuestion();
   const [newId] = useState(useDevice().newId);
   const [planIntervention] = usePlanInterventionMutation();
@@ -64,20 +64,16 @@ export default function InterventionFormScreen({ navigation, route }) {
     },
   });
 
-  const [siteId, start] = useWatch({
-    control: form.control,
-    name: ['siteId', 'start'],
-  });
+  const { siteId, ...slot } = useWatch({ control: form.control });
   const site = useSiteQuery(siteId, { skip: !siteId }).currentData;
-  const promise = site && start !== job?.start && (
-    <Hint center>{noticePromise(site.customer)}</Hint>
-  );
+  const effects =
+    site && describeMove({ job, slot, customer: site.customer, now });
 
   return (
     <FormScreen
       form={form}
       action={job ? 'Save changes' : 'Plan it'}
-      notice={promise}
+      notice={Boolean(effects) && <Hint center>{effects}</Hint>}
     >
       <HeaderContent title={job ? 'Edit intervention' : 'New intervention'} />
       {job ? (

@@ -1,4 +1,9 @@
-import { formatDay, instantAt, minutesOfDay } from '@zonebook/domain/time';
+import {
+  formatDay,
+  instantAt,
+  minutesOfDay,
+  weekOf,
+} from '@zonebook/domain/time';
 import { useCallback, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import AddButton from '../../../components/AddButton';
@@ -75,8 +80,7 @@ export default function PlanningScreen({ navigation }) {
         </Column>
       );
     }
-    if (columns.length === 0)
-      return <NoTechnicians onInvite={() => navigation.navigate('Invite')} />;
+    if (columns.length === 0) return <NoTechnicians />;
 
     return (
       <>
@@ -85,7 +89,8 @@ export default function PlanningScreen({ navigation }) {
           columns={columns}
           jobs={jobs}
           timeZone={timeZone}
-          firstColumn={columns.findIndex(column => column.day === view.day)}
+          page={!isLoading && `${view.day} ${technician?.id}`}
+          firstColumn={isWeek ? weekOf(view.day).indexOf(view.day) : undefined}
           onOpen={openJob}
           onPressHead={switchSpan}
           onTapSlot={planAt}

@@ -28,7 +28,7 @@ const toPin = ({ id, name, position, age, isStale }) => ({
   view: <TechnicianPin name={name} age={age} isStale={isStale} />,
 });
 
-export default function TeamMapScreen({ navigation }) {
+export default function TeamMapScreen() {
   const device = useDevice();
   const clock = useClock();
   const hasMap = useHasMap();
@@ -99,7 +99,7 @@ export default function TeamMapScreen({ navigation }) {
         query={query}
         items={team}
         header={!hasMap && placeholder}
-        empty={<NoTechnicians onInvite={() => navigation.navigate('Invite')} />}
+        empty={<NoTechnicians />}
         renderItem={technician => (
           <TeamRow
             technician={technician}
