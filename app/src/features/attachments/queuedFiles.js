@@ -8,8 +8,9 @@ export const fileOfItem = item =>
     id: item.id,
     filePath: item.filePath,
     uploadState: item.state,
+    refusal: item.error,
   };
 
-/** How the Add and Uploads screens say where a file goes. */
+/** "Mill Lane Depot · CCTV": where a file or a report belongs. */
 export const placeOf = (site, system) =>
   joinFacts(site.label, SYSTEM_TYPE_LABELS[system.type]);

@@ -26,6 +26,8 @@ export default function FileFilters({ shelf, counts, searchField, onChoose }) {
     kind => counts[kind] > 0 || kind === shelf,
   );
 
+  if (total === 0 && !isManager(member)) return null;
+
   function toggleSearch() {
     searchField.onChange('');
     setIsSearching(!isSearching);

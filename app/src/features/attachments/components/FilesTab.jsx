@@ -34,7 +34,7 @@ function NoFiles({ search, withdrawn }) {
     <EmptyState
       icon="folder-open-outline"
       title="No files yet"
-      message="Add what the next technician will wish they had."
+      message="Photos, plans and instructions added here go with every job on this system."
     />
   );
 }

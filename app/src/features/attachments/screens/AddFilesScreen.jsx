@@ -35,11 +35,10 @@ const LEAVE = {
   isDestructive: true,
 };
 
-function wordingFor({ replacesId, interventionId }, kind, count) {
+function wordingFor({ replacesId, interventionId }, noun, count) {
   if (replacesId)
     return { title: 'New version', action: 'Save as the new version' };
 
-  const noun = kind === 'photo' ? 'photo' : 'file';
   return {
     title: interventionId ? 'Add to report' : 'Add to file',
     action: count > 0 ? `Add ${countOf(count, noun)}` : `Pick ${noun}s to add`,
@@ -64,10 +63,11 @@ export default function AddFilesScreen({
     destination.replacesId ? 1 : roomInReport,
   );
 
-  const { title, action } = wordingFor(destination, kind, picks.length);
   const misfit = picks
     .map(pick => refusalOf({ ...pick.payload, kind }))
     .find(Boolean);
+  const noun = kind === 'photo' && !misfit ? 'photo' : 'file';
+  const { title, action } = wordingFor(destination, noun, picks.length);
 
   usePreventRemove(picks.length > 0 && !isAdding, async ({ data }) => {
     if (!(await confirm(LEAVE))) return;
@@ -100,21 +100,27 @@ export default function AddFilesScreen({
   return (
     <Screen
       footer={
-        <Button
-          title={action}
-          busy={isAdding}
-          disabled={picks.length === 0 || isPicking || Boolean(misfit)}
-          onPress={add}
-        />
+        <>
+          <Banner
+            tone="warning"
+            message={
+              misfit &&
+              `${misfit.message} Choose what you are adding, at the top.`
+            }
+          />
+          <Button
+            title={action}
+            busy={isAdding}
+            disabled={picks.length === 0 || isPicking || Boolean(misfit)}
+            onPress={add}
+          />
+        </>
       }
     >
       <HeaderContent title={title} />
       <Hint>{destination.place}</Hint>
       {canChooseKind && (
-        <Labelled
-          label="What are you adding?"
-          error={misfit && `${misfit.message} Choose what it is.`}
-        >
+        <Labelled label="What are you adding?">
           <Row role="radiogroup" wrap>
             {ATTACHMENT_KINDS.map(option => (
               <Chip

@@ -5,13 +5,16 @@ import HeaderContent from '../../../components/HeaderContent';
 import IconButton from '../../../components/IconButton';
 import List, { itemsOf } from '../../../components/List';
 import NoMatch from '../../../components/NoMatch';
+import { useMember } from '../../auth/hooks/useSession';
 import AlertBanners from '../../planning/components/AlertBanners';
+import RefusedBanner from '../../uploads/components/RefusedBanner';
 import UploadsButton from '../../uploads/components/UploadsButton';
 import { useSitesInfiniteQuery } from '../api/sitesApi';
 import SiteCard from '../components/SiteCard';
 import useSiteSearch from '../hooks/useSiteSearch';
 
 export default function SitesScreen({ navigation }) {
+  const { siteScope } = useMember();
   const { search, field, list } = useSiteSearch();
   const hasArchived =
     itemsOf(useSitesInfiniteQuery({ search: '', archived: true }))?.length > 0;
@@ -23,7 +26,11 @@ export default function SitesScreen({ navigation }) {
     <EmptyState
       icon="business-outline"
       title="No sites yet"
-      message="A site holds a customer’s address, its security systems and their technical files."
+      message={
+        siteScope
+          ? 'You see the sites that you add, and those that an administrator gives you.'
+          : 'A site holds a customer’s address, its security systems and their technical files.'
+      }
       action={{ title: 'Add your first site', icon: 'add', onPress: addSite }}
     />
   );
@@ -45,6 +52,9 @@ export default function SitesScreen({ navigation }) {
         header={
           <>
             <AlertBanners />
+            <RefusedBanner
+              onReview={() => navigation.navigate('UploadQueue')}
+            />
             {!hasNoSites && <SearchField {...field} />}
           </>
         }

@@ -1,22 +1,23 @@
-import { attachmentTitle } from '@zonebook/domain/attachments';
 import ListRow from '../../../components/ListRow';
 import Thumbnail from '../../attachments/components/Thumbnail';
 import { fileOfItem } from '../../attachments/queuedFiles';
+import { itemTitle } from '../itemTitle';
 import { isFile } from '../queue/turns';
 
-const STEPS = {
-  start: { title: 'Start of the visit', icon: 'play-outline' },
-  draft: { title: 'Report draft', icon: 'create-outline' },
-  submit: { title: 'Signed report', icon: 'document-text-outline' },
+const STEP_ICONS = {
+  start: 'play-outline',
+  draft: 'create-outline',
+  submit: 'document-text-outline',
 };
 
 export default function ItemRow({ item, ...row }) {
-  const subject = isFile(item)
-    ? {
-        title: attachmentTitle(item.payload),
-        leading: <Thumbnail file={fileOfItem(item)} />,
-      }
-    : STEPS[item.type];
-
-  return <ListRow {...subject} detail={item.place} {...row} />;
+  return (
+    <ListRow
+      icon={STEP_ICONS[item.type]}
+      leading={isFile(item) && <Thumbnail file={fileOfItem(item)} />}
+      title={itemTitle(item)}
+      detail={item.place}
+      {...row}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import { countOf, formatBytes, joinFacts } from '@zonebook/domain/words';
+import { countOf, formatBytes } from '@zonebook/domain/words';
 import { useSelector } from 'react-redux';
 import Hint from '../../../components/Hint';
 import ProgressBar from '../../../components/ProgressBar';
@@ -7,24 +7,26 @@ import useMenu from '../../../components/useMenu';
 import { fileOfItem } from '../../attachments/queuedFiles';
 import useItemActions from '../hooks/useItemActions';
 import useUploadState from '../hooks/useUploadState';
+import { itemTitle } from '../itemTitle';
 import { isFile, unsentPhotosOf } from '../queue/turns';
 import { selectQueueItems } from '../queueSlice';
 import ItemRow from './ItemRow';
 
 function PendingFile({ item, onPress }) {
   const { sizeBytes } = item.payload;
+  const size = formatBytes(sizeBytes);
   const upload = useUploadState(fileOfItem(item));
 
   return (
-    <ItemRow
-      item={item}
-      detail={joinFacts(item.place, formatBytes(sizeBytes))}
-      trailing={<Tag {...upload} />}
-      onPress={onPress}
-    >
+    <ItemRow item={item} tag={<Tag {...upload} />} onPress={onPress}>
       {upload.isSending && (
         <ProgressBar fraction={upload.fraction} label="Sent so far" />
       )}
+      <Hint>
+        {upload.isSending
+          ? `${formatBytes(upload.fraction * sizeBytes)} of ${size}`
+          : size}
+      </Hint>
     </ItemRow>
   );
 }
@@ -36,7 +38,7 @@ function PendingStep({ item, onPress }) {
   return (
     <ItemRow
       item={item}
-      trailing={<Tag icon="time-outline" label="Waiting" />}
+      tag={<Tag icon="time-outline" label="Waiting" />}
       onPress={onPress}
     >
       {waitsForYou && (
@@ -57,6 +59,6 @@ export default function PendingItem({ item }) {
   const Item = isFile(item) ? PendingFile : PendingStep;
 
   return (
-    <Item item={item} onPress={() => openMenu('Waiting to send', actions)} />
+    <Item item={item} onPress={() => openMenu(itemTitle(item), actions)} />
   );
 }

@@ -6,6 +6,7 @@ import { useDevice, useWorkspace } from '../../../runtime/useRuntime';
 import useHandOver from '../../attachments/hooks/useHandOver';
 import { fileOfItem } from '../../attachments/queuedFiles';
 import { discardItem } from '../../reports/steps';
+import { itemTitle } from '../itemTitle';
 import { isFile } from '../queue/turns';
 
 const reportAsText = ({ place, payload }) =>
@@ -19,8 +20,11 @@ const reportAsText = ({ place, payload }) =>
   ].join('\n');
 
 const discardQuestion = item => ({
-  title: 'Discard it?',
-  message: 'It has not been sent, so it will be lost for good.',
+  title: `Discard “${itemTitle(item)}”?`,
+  message:
+    item.type === 'start'
+      ? 'Only the time that you started is lost.'
+      : 'It has not been sent, so it will be lost for good.',
   warning:
     isFile(item) &&
     item.interventionId &&

@@ -6,10 +6,13 @@ import CardSlice from '../../../components/CardSlice';
 import EmptyState from '../../../components/EmptyState';
 import HeaderContent from '../../../components/HeaderContent';
 import Heading from '../../../components/Heading';
+import Hint from '../../../components/Hint';
 import Icon from '../../../components/Icon';
 import List from '../../../components/List';
+import Row from '../../../components/Row';
 import { GAP } from '../../../theme/metrics';
 import useClock from '../../auth/hooks/useClock';
+import { stepId } from '../../interventions/myJobs';
 import FailedItem from '../components/FailedItem';
 import ItemRow from '../components/ItemRow';
 import PendingItem from '../components/PendingItem';
@@ -25,6 +28,11 @@ const toRows = (title, items) =>
     isLast: index === items.length - 1,
     hasOwnSpacing: true,
   }));
+
+/** A signed report stands for the Start and the draft that led up to it. */
+const ledUpToAReport = (item, items) =>
+  ['start', 'draft'].includes(item.type) &&
+  items.some(({ id }) => id === stepId('submit', item.interventionId));
 
 function summarise(unsent) {
   if (unsent.length === 0) return 'Everything is sent';
@@ -43,7 +51,7 @@ export default function UploadsScreen({ route }) {
   const midnight = instantAt(today, 0, timeZone);
   const inState = state => items.filter(item => item.state === state);
   const sentToday = inState('done')
-    .filter(item => item.sentAt >= midnight)
+    .filter(item => item.sentAt >= midnight && !ledUpToAReport(item, items))
     .sort((a, b) => b.sentAt - a.sentAt);
 
   function renderItem(item) {
@@ -51,15 +59,12 @@ export default function UploadsScreen({ route }) {
     if (item.state === 'pending') return <PendingItem item={item} />;
 
     const sentMark = (
-      <Icon name="checkmark-circle" size={22} color="success" label="Sent" />
+      <Row gap={6}>
+        <Hint>{formatTime(item.sentAt, timeZone)}</Hint>
+        <Icon name="checkmark-circle" color="success" label="Sent" />
+      </Row>
     );
-    return (
-      <ItemRow
-        item={item}
-        detail={joinFacts(item.place, formatTime(item.sentAt, timeZone))}
-        trailing={sentMark}
-      />
-    );
+    return <ItemRow item={item} tag={sentMark} />;
   }
 
   return (

@@ -1,7 +1,10 @@
-import { attachmentTitle } from '@zonebook/domain/attachments';
+import { useNavigation } from '@react-navigation/native';
+import { KIND_LABELS } from '@zonebook/domain/attachments';
+import { typeLabel } from '@zonebook/domain/fileTypes';
 import { isManager } from '@zonebook/domain/roles';
-import { joinFacts } from '@zonebook/domain/words';
+import { formatBytes, joinFacts } from '@zonebook/domain/words';
 import { ScrollView } from 'react-native';
+import Banner from '../../../../components/Banner';
 import Footer from '../../../../components/Footer';
 import ListRow from '../../../../components/ListRow';
 import Tag from '../../../../components/Tag';
@@ -11,6 +14,7 @@ import FileActions from './FileActions';
 
 /** Who added the file and when, its versions, and what a manager can do with it. */
 export default function FileDetails({ file, onShowVersion }) {
+  const navigation = useNavigation();
   const member = useMember();
   const clock = useClock();
   const { versions = [] } = file;
@@ -42,12 +46,27 @@ export default function FileDetails({ file, onShowVersion }) {
 
   return (
     <Footer>
+      <Banner
+        message={file.uploadState === 'failed' && file.refusal}
+        action={{
+          title: 'Review',
+          onPress: () => navigation.replace('UploadQueue'),
+        }}
+      />
       {versions.length > 1 ? (
         <ScrollView style={{ maxHeight: 168, marginTop: -8 }}>
           {versions.map(renderVersion)}
         </ScrollView>
       ) : (
-        <ListRow flush title={attachmentTitle(file)} detail={credit(file)} />
+        <ListRow
+          flush
+          title={file.caption || KIND_LABELS[file.kind].one}
+          detail={joinFacts(
+            credit(file),
+            typeLabel(file.mime),
+            formatBytes(file.sizeBytes),
+          )}
+        />
       )}
       {isManager(member) && file.uploadedAt && !file.replacedAt && (
         <FileActions file={file} />
