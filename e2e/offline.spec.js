@@ -147,3 +147,18 @@ test('on a link that hangs, the schedule shows before any request has given up',
     false,
   );
 });
+
+test('a report that waits to be sent can be read on its job', async ({
+  phoneOf,
+}) => {
+  const phone = await syncedAndOffline(
+    phoneOf,
+    await givenStartedIntervention({ company }),
+  );
+  await writeReport(phone, 'Written in the basement.');
+  await signAndSubmit(phone);
+
+  await phone.tap(/Signed, waiting to send/);
+
+  await expect(phone.text('Written in the basement.')).toBeVisible();
+});

@@ -148,3 +148,17 @@ test('the board narrows to a period', async ({ phoneOf }) => {
 
   await expect(phone.control('To invoice: 0')).toBeVisible();
 });
+
+test('office invoices from the report that it is reading', async ({
+  phoneOf,
+}) => {
+  const world = await givenCompletedIntervention({ company });
+  const phone = await phoneOf(world.office);
+  await phone.tap('Report');
+
+  await phone.tap('Mark invoiced');
+  await phone.fill({ 'Invoice reference': 'INV-204' });
+  await phone.answer('Mark invoiced');
+
+  expect((await onServer(world)).invoiceRef).toBe('INV-204');
+});

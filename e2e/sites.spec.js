@@ -78,6 +78,20 @@ test('choosing SMS with no mobile blocks saving', async ({ phoneOf }) => {
   ).toBeVisible();
 });
 
+test('choosing another channel clears the error about the mobile', async ({
+  phoneOf,
+}) => {
+  const phone = await phoneOf((await givenSite()).manager);
+  await chooseSiteOption(phone, 'Edit site');
+  await phone.tap('SMS', 'radio');
+  await phone.tap('Save site');
+  await expect(phone.page.getByRole('alert')).toHaveCount(1);
+
+  await phone.tap('E-mail', 'radio');
+
+  await expect(phone.page.getByRole('alert')).toHaveCount(0);
+});
+
 test('a second site can take an existing customer', async ({ phoneOf }) => {
   const { manager } = await givenSite();
   const phone = await phoneOf(manager);

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { CORNER, TOUCH } from '../theme/metrics';
+import { TIGHT_TEXT_SCALE } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 import Icon from './Icon';
 import Text from './Text';
@@ -31,7 +32,12 @@ export default function ActionButton({
       ) : (
         <Icon name={icon} size={16} color={color} />
       )}
-      <Text variant="smallStrong" color={color} center>
+      <Text
+        variant="smallStrong"
+        color={color}
+        center
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+      >
         {title}
       </Text>
     </Touchable>

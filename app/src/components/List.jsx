@@ -64,7 +64,7 @@ export default function List({
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      style={styles.list}
+
       contentContainerStyle={[
         styles.content,
         { paddingBottom: clearance + bottom },
@@ -84,7 +84,6 @@ export default function List({
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: 4 },
   spaced: { paddingBottom: GAP },
 });

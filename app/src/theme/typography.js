@@ -38,5 +38,5 @@ export const TYPE = {
   },
 };
 
-/** How far text may grow where the layout cannot: headers, tabs and the planning grid. */
+/** How far text may grow where the layout cannot: headers, tabs, rows of buttons and the grid. */
 export const TIGHT_TEXT_SCALE = 1.25;

@@ -3,8 +3,9 @@ import { useTheme } from '../../theme/useTheme';
 
 /** The style of the outlined box that every field sits in. */
 export default function useFieldFrame({ hasError, isFocused }) {
-  const { colors } = useTheme();
+  const { colors, tones } = useTheme();
   const restingColor = isFocused ? colors.accent : colors.outline;
+  const halo = hasError ? tones.danger.fill : colors.accentTint;
 
   return {
     minHeight: 48,
@@ -16,6 +17,6 @@ export default function useFieldFrame({ hasError, isFocused }) {
     borderRadius: CORNER.field,
     borderColor: hasError ? colors.danger : restingColor,
     backgroundColor: colors.card,
-    boxShadow: isFocused ? `0 0 0 3px ${colors.accentTint}` : undefined,
+    boxShadow: isFocused ? `0 0 0 3px ${halo}` : undefined,
   };
 }

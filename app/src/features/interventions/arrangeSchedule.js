@@ -12,6 +12,8 @@ const isUnsent = job =>
  */
 export function arrangeSchedule(jobs, { today, timeZone }) {
   const dayOfJob = job => dayOf(job.start, timeZone);
+  const dayItEnded = job =>
+    dayOf(job.report?.submittedAt ?? job.start, timeZone);
   const toDo = jobs.filter(isToDo);
   const overdue = toDo.filter(job => dayOfJob(job) < today);
   const coming = toDo.filter(job => !overdue.includes(job));
@@ -29,7 +31,7 @@ export function arrangeSchedule(jobs, { today, timeZone }) {
     ...under(
       'Finished today',
       jobs.filter(
-        job => !isToDo(job) && !isUnsent(job) && dayOfJob(job) === today,
+        job => !isToDo(job) && !isUnsent(job) && dayItEnded(job) === today,
       ),
     ),
   ];

@@ -67,8 +67,8 @@ export default function JobFacts({ job }) {
             title="System file"
             detail={joinFacts(
               systemName(system),
-              countOf(system.zoneCount, 'zone'),
-              countOf(system.fileCount, 'file'),
+              system.zoneCount > 0 && countOf(system.zoneCount, 'zone'),
+              system.fileCount > 0 && countOf(system.fileCount, 'file'),
             )}
             onPress={() => navigation.navigate('SystemFile', { id: system.id })}
           />

@@ -1,15 +1,17 @@
 import { isTechnician } from '@zonebook/domain/roles';
 import { canMove, isOpen } from '@zonebook/domain/statuses';
 import Banner from '../../../components/Banner';
-import Button from '../../../components/Button';
 import Loaded from '../../../components/Loaded';
+import OfflineBanner from '../../../components/OfflineBanner';
 import Screen from '../../../components/Screen';
 import useRefreshWhile from '../../../runtime/useRefreshWhile';
 import { useMember } from '../../auth/hooks/useSession';
 import SignedReport from '../../reports/components/SignedReport';
-import { useInvoiceSheet } from '../components/InvoiceForm';
+import UnsentReport from '../../reports/components/UnsentReport';
+import InvoiceButton from '../components/InvoiceButton';
 import JobFacts from '../components/JobFacts';
 import JobMessages from '../components/JobMessages';
+import JobTakenAway from '../components/JobTakenAway';
 import ManagerActions from '../components/ManagerActions';
 import WorkButton from '../components/WorkButton';
 import useJob from '../hooks/useJob';
@@ -28,7 +30,6 @@ const isServerAtWork = ({ notifications, calendarState, report }) =>
 export default function InterventionScreen({ navigation, route }) {
   const member = useMember();
   const query = useJob(route.params.id);
-  const openInvoiceSheet = useInvoiceSheet();
 
   useRefreshWhile(query, isServerAtWork);
 
@@ -37,19 +38,15 @@ export default function InterventionScreen({ navigation, route }) {
       return hasWorkLeft(job) && <WorkButton job={job} />;
     if (canMove(member, job, 'cancel')) return <ManagerActions job={job} />;
 
-    return (
-      canMove(member, job, 'invoice') && (
-        <Button
-          title="Mark invoiced"
-          icon="receipt-outline"
-          onPress={() => openInvoiceSheet(job)}
-        />
-      )
-    );
+    return canMove(member, job, 'invoice') && <InvoiceButton jobId={job.id} />;
   }
 
   const renderJob = job => (
-    <Screen refreshable footer={actionsFor(job)}>
+    <Screen
+      refreshable
+      banner={<OfflineBanner needsConnection={!isTechnician(member)} />}
+      footer={actionsFor(job)}
+    >
       <Banner
         message={
           job.signedOnPhone?.state === 'failed' && job.signedOnPhone.error
@@ -72,10 +69,17 @@ export default function InterventionScreen({ navigation, route }) {
         />
       ))}
       <JobFacts job={job} />
-      {job.report?.submittedAt && <SignedReport report={job.report} />}
+      {job.report?.submittedAt ? (
+        <SignedReport report={job.report} />
+      ) : (
+        job.signedOnPhone && <UnsentReport job={job} />
+      )}
       <JobMessages job={job} />
     </Screen>
   );
+
+  if (isTechnician(member) && query.currentData?.isTakenAway)
+    return <JobTakenAway job={query.currentData} />;
 
   return <Loaded query={query}>{renderJob}</Loaded>;
 }

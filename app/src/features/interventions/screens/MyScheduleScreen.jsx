@@ -1,19 +1,18 @@
 import { formatDay } from '@zonebook/domain/time';
-import { countOf } from '@zonebook/domain/words';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
-import Banner from '../../../components/Banner';
 import Column from '../../../components/Column';
 import EmptyState from '../../../components/EmptyState';
 import HeaderContent from '../../../components/HeaderContent';
 import Heading from '../../../components/Heading';
 import Hint from '../../../components/Hint';
 import IconButton from '../../../components/IconButton';
+import LeadCard from '../../../components/LeadCard';
 import List from '../../../components/List';
 import { useRuntime } from '../../../runtime/useRuntime';
 import useClock from '../../auth/hooks/useClock';
 import DutyButton from '../../team/components/DutyButton';
-import { selectUnsent } from '../../uploads/queueSlice';
+import RefusedBanner from '../../uploads/components/RefusedBanner';
 import { arrangeSchedule } from '../arrangeSchedule';
 import LeadJob from '../components/LeadJob';
 import ScheduleCard from '../components/ScheduleCard';
@@ -23,9 +22,7 @@ export default function MyScheduleScreen({ navigation }) {
   const { device, refresh } = useRuntime();
   const clock = useClock();
   const { snapshot, syncedAt, error } = useSelector(state => state.sync);
-  const refusedCount = useSelector(
-    state => selectUnsent(state).filter(item => item.state === 'failed').length,
-  );
+
   const { lead, rows } = arrangeSchedule(useSelector(selectMyJobs), clock);
 
   useEffect(() => {
@@ -68,17 +65,15 @@ export default function MyScheduleScreen({ navigation }) {
         }
         header={
           <>
-            <Banner
-              message={
-                refusedCount > 0 &&
-                `${countOf(refusedCount, 'item')} could not be sent`
-              }
-              action={{
-                title: 'Review',
-                onPress: () => navigation.navigate('Uploads'),
-              }}
-            />
+            <RefusedBanner onReview={() => navigation.navigate('Uploads')} />
             {lead && <LeadJob job={lead} />}
+            {!lead && rows.length > 0 && (
+              <LeadCard
+                eyebrow="Next"
+                title="Nothing else planned"
+                detail="New jobs show here as your manager plans them."
+              />
+            )}
             {syncedAt && <Hint center>Synced {clock.ago(syncedAt)}</Hint>}
           </>
         }

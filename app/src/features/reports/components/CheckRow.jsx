@@ -76,6 +76,7 @@ export default function CheckRow({ check, onChange, onRemove }) {
           initialValue={check.note}
           maxLength={MAX_LENGTH.checklistNote}
           enterKeyHint="done"
+          autoFocus={wantsNote && !check.note}
           onKeep={note => onChange({ note })}
         />
       )}

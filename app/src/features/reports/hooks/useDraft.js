@@ -7,10 +7,7 @@ import { stepId } from '../../interventions/myJobs';
 import { selectQueueItems } from '../../uploads/queueSlice';
 import { editDraft, latestDraft } from '../steps';
 
-/**
- * A job's `draft`, its queue `step`, its `photos`, and `edit(draft => changes)`.
- * The job stays in hand if it is reassigned meanwhile, so the report can still be signed.
- */
+/** A job's `draft`, its queue `step`, its `photos`, and `edit(draft => changes)`. */
 export default function useDraft(jobId) {
   const { queue } = useWorkspace();
   const job = useJob(jobId).currentData;

@@ -1,26 +1,27 @@
 import { MAX_LENGTH, MINUTES_SPENT } from '@zonebook/domain/limits';
 import { finishedReportSchema } from '@zonebook/domain/reports';
-import { formatDuration } from '@zonebook/domain/words';
 import { useRef, useState } from 'react';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
-import Card from '../../../components/Card';
+import DurationPicker from '../../../components/fields/DurationPicker';
 import KeptInput from '../../../components/fields/KeptInput';
 import Labelled from '../../../components/fields/Labelled';
-import Stepper from '../../../components/fields/Stepper';
 import HeaderContent from '../../../components/HeaderContent';
 import Heading from '../../../components/Heading';
 import Hint from '../../../components/Hint';
-import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import Tag from '../../../components/Tag';
 import { showFailure } from '../../../components/toasts';
+import { placeOf } from '../../attachments/queuedFiles';
 import useClock from '../../auth/hooks/useClock';
 import ChecklistEditor from '../components/ChecklistEditor';
+import JobChangeBanner from '../components/JobChangeBanner';
 import PartsEditor from '../components/PartsEditor';
 import PhotosEditor from '../components/PhotosEditor';
 import useDraft from '../hooks/useDraft';
 import { proposedMinutes } from '../steps';
+
+const USUAL_MINUTES = [60, 120, 240];
 
 export default function ReportEditorScreen({ navigation, route }) {
   const { job, step, draft, photos, edit } = useDraft(route.params.id);
@@ -63,23 +64,20 @@ export default function ReportEditorScreen({ navigation, route }) {
   return (
     <Screen
       footer={
-        <Button
-          title="Review and sign"
-          icon="create-outline"
-          onPress={review}
-        />
+        <>
+          <JobChangeBanner job={job} />
+          <Button
+            title="Review and sign"
+            icon="create-outline"
+            onPress={review}
+          />
+        </>
       }
     >
       <HeaderContent>
         {draft.editedAt && <Tag tone="success" label="Saved" />}
       </HeaderContent>
-      <Banner
-        tone="warning"
-        message={
-          job.status === 'cancelled' &&
-          'This job was cancelled. A signed report goes to your manager, not the customer.'
-        }
-      />
+      <Hint>{placeOf(job.site, job.system)}</Hint>
       <Banner
         tone="info"
         icon="information-circle"
@@ -107,24 +105,17 @@ export default function ReportEditorScreen({ navigation, route }) {
       <PartsEditor parts={draft.parts} edit={edit} />
       <PhotosEditor job={job} photos={photos} edit={edit} />
 
-      <Heading title="Time spent" />
-      <Card>
-        <Row>
-          <Hint grow>
-            {job.startedAt
-              ? `Started: ${clock.moment(job.startedAt)}`
-              : 'On site'}
-          </Hint>
-          <Stepper
-            label="time"
-            value={minutesSpent}
-            {...MINUTES_SPENT}
-            step={5}
-            format={formatDuration}
-            onChange={minutes => edit(() => ({ minutesSpent: minutes }))}
-          />
-        </Row>
-      </Card>
+      <Heading
+        title="Time spent"
+        note={job.startedAt && `Started: ${clock.moment(job.startedAt)}`}
+      />
+      <DurationPicker
+        value={minutesSpent}
+        {...MINUTES_SPENT}
+        step={5}
+        usual={USUAL_MINUTES}
+        onChange={minutes => edit(() => ({ minutesSpent: minutes }))}
+      />
     </Screen>
   );
 }

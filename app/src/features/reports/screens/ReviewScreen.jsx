@@ -6,7 +6,6 @@ import { joinFacts } from '@zonebook/domain/words';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import Banner from '../../../components/Banner';
-import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Input from '../../../components/fields/Input';
 import Labelled from '../../../components/fields/Labelled';
@@ -21,6 +20,7 @@ import { useTheme } from '../../../theme/useTheme';
 import useClock from '../../auth/hooks/useClock';
 import ReportSummary from '../components/ReportSummary';
 import SignaturePicture from '../components/SignaturePicture';
+import SubmitButton from '../components/SubmitButton';
 import useDraft from '../hooks/useDraft';
 import { submitDraft } from '../steps';
 
@@ -45,6 +45,15 @@ function SignHere({ onPress }) {
   );
 }
 
+function whatSubmittingDoes(job) {
+  if (job.isTakenAway || job.status === 'cancelled')
+    return 'Submitting locks the report and sends it to your manager.';
+
+  return job.customer.notifyBy === 'none'
+    ? 'Submitting locks the report.'
+    : 'Submitting locks the report and sends it to the customer.';
+}
+
 export default function ReviewScreen({ navigation, route }) {
   const device = useDevice();
   const { queue } = useWorkspace();
@@ -57,8 +66,6 @@ export default function ReviewScreen({ navigation, route }) {
   if (!job) return null;
 
   const signaturePath = step?.filePath;
-  const isSentOn =
-    job.customer.notifyBy !== 'none' && job.status !== 'cancelled';
 
   function keepName(typed) {
     setErrors({});
@@ -94,7 +101,7 @@ export default function ReviewScreen({ navigation, route }) {
         message={errors.signature}
         action={{ title: 'Sign', onPress: sign }}
       />
-      <Button title="Submit report" busy={isSubmitting} onPress={submit} />
+      <SubmitButton busy={isSubmitting} onPress={submit} />
     </>
   );
 
@@ -140,10 +147,7 @@ export default function ReviewScreen({ navigation, route }) {
       ) : (
         <SignHere onPress={sign} />
       )}
-      <Hint>
-        Submitting locks the report{isSentOn && ' and sends it to the customer'}
-        .
-      </Hint>
+      <Hint>{whatSubmittingDoes(job)}</Hint>
     </Screen>
   );
 }

@@ -62,6 +62,7 @@ export default function SignatureScreen({ navigation, route }) {
           ]}
         >
           <device.SignaturePad ref={pad} inkColor={colors.ink} onRead={keep} />
+          <View style={[styles.line, { backgroundColor: colors.outline }]} />
           <View style={styles.problem}>
             <Banner message={problem} />
           </View>
@@ -84,6 +85,14 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: CORNER.card,
     overflow: 'hidden',
+  },
+  line: {
+    position: 'absolute',
+    top: '62%',
+    left: 24,
+    right: 24,
+    height: 1,
+    pointerEvents: 'none',
   },
   // It lies over the pad, since a pad that changes size can lose its strokes.
   problem: {

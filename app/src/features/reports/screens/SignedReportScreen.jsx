@@ -1,12 +1,15 @@
-import { isManager } from '@zonebook/domain/roles';
-import { statusAllows } from '@zonebook/domain/statuses';
+import { isManager, isTechnician } from '@zonebook/domain/roles';
+import { canMove, statusAllows } from '@zonebook/domain/statuses';
 import Button from '../../../components/Button';
+import Heading from '../../../components/Heading';
 import Hint from '../../../components/Hint';
 import Loaded from '../../../components/Loaded';
+import OfflineBanner from '../../../components/OfflineBanner';
 import Screen from '../../../components/Screen';
 import { announce } from '../../../components/toasts';
 import useRefreshWhile from '../../../runtime/useRefreshWhile';
 import { useMember } from '../../auth/hooks/useSession';
+import InvoiceButton from '../../interventions/components/InvoiceButton';
 import {
   useAcceptReportMutation,
   useDismissReportMutation,
@@ -50,15 +53,24 @@ export default function SignedReportScreen({ route }) {
 
   useRefreshWhile(query, report => Boolean(report.number) && !report.pdfKey);
 
+  function actionsFor(report) {
+    if (!report.number)
+      return isManager(member) && <HeldReportActions report={report} />;
+
+    return (
+      canMove(member, report.visit, 'invoice') && (
+        <InvoiceButton jobId={report.interventionId} />
+      )
+    );
+  }
+
   const renderReport = report => (
     <Screen
       refreshable
-      footer={
-        !report.number &&
-        isManager(member) && <HeldReportActions report={report} />
-      }
+      banner={<OfflineBanner needsConnection={!isTechnician(member)} />}
+      footer={actionsFor(report)}
     >
-      <Hint>{report.siteLabel}</Hint>
+      <Heading title={report.siteLabel} />
       <SignedReport report={report} />
     </Screen>
   );
