@@ -27,7 +27,10 @@ export default function DutyScreen() {
   };
 
   async function save(switches) {
-    const locationDenied = switches.locationSharing
+    // Sharing may have been switched on with another phone, or allowed only once.
+    const startsSharing =
+      switches.locationSharing || (switches.onDuty && member.locationSharing);
+    const locationDenied = startsSharing
       ? !(await device.location.ask())
       : undefined;
 
