@@ -20,7 +20,7 @@ import LiftedJob from './LiftedJob';
 /**
  * Jobs in columns of `{ technicianId, day }`. `onOpen` must keep its identity, and so must
  * `columns` and `jobs` while they are the same, so that a drag redraws no other job.
- * `page` changes once the jobs of another day or week have loaded.
+ * `page` names the day or week on show, and is false while its jobs load.
  */
 export default function PlanningGrid({
   columns,

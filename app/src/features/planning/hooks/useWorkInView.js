@@ -3,7 +3,10 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { topOf } from '../geometry';
 
 const WORKING_DAY_STARTS = 8 * 60;
-const ROOM_ABOVE = 40;
+const MARGIN = 40;
+
+const offsetOfHour = minute =>
+  Math.max(0, topOf(minute - (minute % 60)) - MARGIN);
 
 /** When the first job that is still to do starts or, failing that, the first job. */
 function firstMinuteOfWork(blocks) {
@@ -24,23 +27,22 @@ export default function useWorkInView(
   { across, down, scrollY },
   { page, blocks, height, firstColumn, columnWidth },
 ) {
-  const hasOpened = useRef(false);
+  const hasShownAPage = useRef(false);
   const isMeasured = height > 0;
 
   const showWork = useEffectEvent(() => {
-    const offset = hasOpened.current
-      ? scrollY.get()
-      : topOf(WORKING_DAY_STARTS) - ROOM_ABOVE;
     const minute = firstMinuteOfWork(blocks);
-    const isOutOfSight =
-      minute !== null &&
-      (topOf(minute) < offset || topOf(minute) > offset + height - ROOM_ABOVE);
+    const showsWork = offset =>
+      minute === null ||
+      (topOf(minute) >= offset && topOf(minute) <= offset + height - MARGIN);
+    if (hasShownAPage.current && showsWork(scrollY.get())) return;
 
+    const morning = offsetOfHour(WORKING_DAY_STARTS);
     down.current.scrollTo({
-      y: isOutOfSight ? topOf(minute) - ROOM_ABOVE : offset,
+      y: showsWork(morning) ? morning : offsetOfHour(minute),
       animated: false,
     });
-    hasOpened.current = true;
+    hasShownAPage.current = Boolean(page);
   });
 
   useEffect(() => {
