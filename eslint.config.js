@@ -94,6 +94,20 @@ export default defineConfig([
       ],
     },
   },
+  {
+    // These are a browser's globals too, so a forgotten import would pass unnoticed.
+    files: ['app/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        'Image',
+        'Keyboard',
+        'Screen',
+        'StyleSheet',
+        'Text',
+      ],
+    },
+  },
   forbidImports(['domain/**'], DEV, SERVER, APP),
   forbidImports(['server/**'], DEV, APP),
   forbidImports(['app/**'], DEV, SERVER, PHONE_ONLY),

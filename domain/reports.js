@@ -20,7 +20,7 @@ export const NOT_A_SIGNATURE =
 const SMALLEST_SIGNATURE = 24;
 const BASE64_GROWTH = 4 / 3;
 const MINUTES_MESSAGE = `Enter a time from ${formatDuration(MINUTES_SPENT.min)} to ${formatDuration(MINUTES_SPENT.max)}.`;
-const QUANTITY_MESSAGE = `Enter a quantity from 1 to ${MAX_COUNT.partQuantity}.`;
+const QUANTITY_MESSAGE = `Enter a whole number from 1 to ${MAX_COUNT.partQuantity}.`;
 
 /** Tells a signature or initials from a stray dot, by the box round its ink. */
 export const isSignatureSized = ({ width, height }) =>

@@ -4,6 +4,7 @@ import {
   addIntervention,
   givenCompletedIntervention,
   givenIntervention,
+  givenMember,
   givenStartedIntervention,
 } from '@zonebook/dev/testing/given';
 import { expect, test } from './support/fixtures.js';
@@ -161,4 +162,26 @@ test('a report that waits to be sent can be read on its job', async ({
   await phone.tap(/Signed, waiting to send/);
 
   await expect(phone.text('Written in the basement.')).toBeVisible();
+});
+
+test('a report begun for a job that is then reassigned can be finished after a restart', async ({
+  phoneOf,
+}) => {
+  const world = await givenStartedIntervention({ company });
+  const phone = await syncedAndOffline(phoneOf, world);
+  await writeReport(phone, 'Half done.');
+  const colleague = await givenMember(world.company, 'technician');
+  await world.manager.patch(`/interventions/${world.intervention.id}`, {
+    technicianId: colleague.id,
+  });
+  await phone.regainSignal();
+  await phone.restart();
+
+  await phone.tap(/No longer your job/);
+  await phone.answer('Finish the report');
+  await signAndSubmit(phone);
+
+  await expect
+    .poll(() => onServer(world))
+    .toMatchObject({ heldReports: [{ workDone: 'Half done.' }] });
 });

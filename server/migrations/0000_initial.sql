@@ -316,6 +316,7 @@ CREATE INDEX "notifications_by_intervention" ON "notifications" USING btree ("in
 CREATE INDEX "notifications_failed" ON "notifications" USING btree ("company_id") WHERE "notifications"."status" = 'failed';--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_one_numbered" ON "reports" USING btree ("intervention_id") WHERE "reports"."number" is not null;--> statement-breakpoint
 CREATE INDEX "reports_held" ON "reports" USING btree ("company_id") WHERE ("reports"."submitted_at" is not null and "reports"."number" is null);--> statement-breakpoint
+CREATE INDEX "reports_by_technician" ON "reports" USING btree ("technician_id","submitted_at");--> statement-breakpoint
 CREATE INDEX "reports_by_photo" ON "reports" USING gin ("photo_ids");--> statement-breakpoint
 CREATE INDEX "reports_by_system" ON "reports" USING btree ("system_id","submitted_at","id") WHERE "reports"."number" is not null;--> statement-breakpoint
 CREATE INDEX "customers_in_order" ON "customers" USING btree ("company_id","search_text","id");--> statement-breakpoint

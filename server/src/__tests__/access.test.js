@@ -2,7 +2,8 @@ import { visitor } from '@zonebook/dev/testing/client';
 import { givenCompany, givenMember } from '@zonebook/dev/testing/given';
 import { server } from '@zonebook/dev/testing/testServer';
 import { ROLES } from '@zonebook/domain/roles';
-import { ANYONE, call, givenEveryRecord, ROUTES } from './routeTable.js';
+import { givenEveryRecord } from './givenEveryRecord.js';
+import { ANYONE, call, ROUTES } from './routeTable.js';
 
 const OUTCOMES = {
   401: 'signed out',

@@ -9,7 +9,8 @@ import {
 import { server } from '@zonebook/dev/testing/testServer';
 import { MAX_BYTES } from '@zonebook/domain/limits';
 import { attempts } from '../db/schema/attempts.js';
-import { ANYONE, call, givenEveryRecord, ROUTES } from './routeTable.js';
+import { givenEveryRecord } from './givenEveryRecord.js';
+import { ANYONE, call, ROUTES } from './routeTable.js';
 
 const BAD_VALUES = [
   null,

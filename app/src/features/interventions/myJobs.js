@@ -39,3 +39,16 @@ export const selectMyJobs = createSelector(
     snapshot?.interventions.map(job => withOwnSteps(job, items, syncedAt)) ??
     [],
 );
+
+export const selectStrandedDrafts = createSelector(
+  [state => state.sync.snapshot, selectQueueItems],
+  (snapshot, items) => {
+    const isStranded = ({ interventionId }) =>
+      !snapshot.interventions.some(job => job.id === interventionId) &&
+      !items.some(item => item.id === stepId('submit', interventionId));
+
+    return snapshot
+      ? items.filter(item => item.type === 'draft' && isStranded(item))
+      : [];
+  },
+);

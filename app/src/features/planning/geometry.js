@@ -7,7 +7,7 @@ export const HOURS_WIDTH = 58;
 export const RIGHT_MARGIN = 12;
 export const SNAP_MINUTES = 15;
 // Above midnight for its label, and below it for a short late job and the add button.
-export const GRID_TOP = 12;
+const GRID_TOP = 12;
 export const GRID_HEIGHT = GRID_TOP + DAY_MINUTES * MINUTE_HEIGHT + 88;
 
 const NARROWEST_COLUMN = 92;

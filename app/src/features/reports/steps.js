@@ -17,6 +17,27 @@ const newStep = (type, job, payload) => ({
   payload,
 });
 
+/** Enough to finish the report if the job is taken away. It outlives a sign-out, so it holds no notes. */
+const outlineOf = ({
+  id,
+  type,
+  start,
+  durationMin,
+  startedAt,
+  systemId,
+  site,
+  system,
+}) => ({
+  id,
+  type,
+  start,
+  durationMin,
+  startedAt,
+  systemId,
+  site: { label: site.label },
+  system: { type: system.type },
+});
+
 const blankDraft = job => ({
   workDone: '',
   checklist: startingChecklist(job.system.type),
@@ -73,6 +94,7 @@ export function editDraft(queue, job, changesTo, { signaturePath } = {}) {
         omittedPhotoCount: 0,
         editedAt,
       }),
+      job: outlineOf(job),
       filePath: signaturePath,
     };
   });

@@ -66,6 +66,7 @@ export const reports = pgTable(
     index('reports_held')
       .on(table.companyId)
       .where(and(isNotNull(table.submittedAt), isNull(table.number))),
+    index('reports_by_technician').on(table.technicianId, table.submittedAt),
     index('reports_by_photo').using('gin', table.photoIds),
     index('reports_by_system')
       .on(table.systemId, table.submittedAt, table.id)

@@ -1,10 +1,11 @@
 import { OPEN_STATUSES } from '@zonebook/domain/statuses';
 import { dayOf, instantAt, shiftDay } from '@zonebook/domain/time';
-import { and, gte, inArray, or } from 'drizzle-orm';
+import { and, eq, gte, inArray, or, sql } from 'drizzle-orm';
 import { unlessWithdrawn } from '../../access/conditions.js';
 import { distinct, groupBy } from '../../db/grouping.js';
 import { attachments } from '../../db/schema/attachments.js';
 import { interventions } from '../../db/schema/interventions.js';
+import { reports } from '../../db/schema/reports.js';
 import { zones } from '../../db/schema/systems.js';
 import {
   NEWEST_FIRST,
@@ -46,16 +47,28 @@ async function loadFiles(db, member, systemIds) {
   );
 }
 
+function isOpenOrRecent(db, { id, timeZone }, now) {
+  const yesterday = instantAt(shiftDay(dayOf(now, timeZone), -1), 0, timeZone);
+  const justSigned = db
+    .select({ id: reports.interventionId })
+    .from(reports)
+    .where(
+      and(eq(reports.technicianId, id), gte(reports.submittedAt, yesterday)),
+    );
+
+  return or(
+    inArray(interventions.status, OPEN_STATUSES),
+    gte(interventions.start, yesterday),
+    sql`${interventions.id} = any(array${justSigned})`,
+  );
+}
+
 /** All that a technician needs offline. The phone drops whatever is no longer in it. */
 export async function takeSnapshot({ db, clock }, member) {
-  const yesterday = shiftDay(dayOf(clock.now(), member.timeZone), -1);
   const jobs = await loadInterventions(
     db,
     member,
-    or(
-      inArray(interventions.status, OPEN_STATUSES),
-      gte(interventions.start, instantAt(yesterday, 0, member.timeZone)),
-    ),
+    isOpenOrRecent(db, member, clock.now()),
   );
 
   // A cancelled job gives no access to its site or file.

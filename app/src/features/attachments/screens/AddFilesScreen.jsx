@@ -85,16 +85,21 @@ export default function AddFilesScreen({
     );
   }
 
-  async function add() {
+  /** The report comes first: after a kill in between, the picks bring this screen back. */
+  async function queuePicks() {
     const ids = picks.map(pick => pick.id);
+    const withPicks = ({ photoIds }) => ({
+      photoIds: [...new Set([...photoIds, ...ids])],
+    });
+    if (draft && !(await edit(withPicks))) return false;
 
+    return announce(Promise.all(ids.map(id => sendPick(queue, id))));
+  }
+
+  async function add() {
     setIsAdding(true);
-    if (!(await announce(Promise.all(ids.map(id => sendPick(queue, id))))))
-      return setIsAdding(false);
-
-    if (draft)
-      await edit(({ photoIds }) => ({ photoIds: [...photoIds, ...ids] }));
-    navigation.goBack();
+    if (await queuePicks()) navigation.goBack();
+    else setIsAdding(false);
   }
 
   return (

@@ -1,3 +1,4 @@
+import { MAX_COUNT } from '@zonebook/domain/limits';
 import { STATUS_LABELS, STATUSES } from '@zonebook/domain/statuses';
 import { countOf } from '@zonebook/domain/words';
 import Chip from '../../../components/Chip';
@@ -8,6 +9,10 @@ import useMenu from '../../../components/useMenu';
 import TechnicianPicker from '../../planning/components/TechnicianPicker';
 import BoardFigure from './BoardFigure';
 import PeriodPicker from './PeriodPicker';
+
+// The server stops counting there.
+const shown = count =>
+  count === MAX_COUNT.countedOnBoard ? `${count}+` : count;
 
 export default function BoardFilters({
   filter: { status, period, technician },
@@ -27,7 +32,7 @@ export default function BoardFilters({
       { title: 'Any status', ...statusChoice(undefined) },
       ...STATUSES.map(option => ({
         title: STATUS_LABELS[option],
-        detail: countOf(counts[option] ?? 0, 'intervention'),
+        detail: countOf(shown(counts[option] ?? 0), 'intervention'),
         ...statusChoice(option),
       })),
     ]);
@@ -43,13 +48,13 @@ export default function BoardFilters({
         <BoardFigure
           label="To invoice"
           icon="receipt-outline"
-          count={counts.completed}
+          count={shown(counts.completed)}
           {...statusChoice('completed')}
         />
         <BoardFigure
           label="Invoiced"
           icon="checkmark-done-outline"
-          count={counts.invoiced}
+          count={shown(counts.invoiced)}
           {...statusChoice('invoiced')}
         />
       </Row>

@@ -16,6 +16,7 @@ import RefusedBanner from '../../uploads/components/RefusedBanner';
 import { arrangeSchedule } from '../arrangeSchedule';
 import LeadJob from '../components/LeadJob';
 import ScheduleCard from '../components/ScheduleCard';
+import StrandedDrafts from '../components/StrandedDrafts';
 import { selectMyJobs } from '../myJobs';
 
 export default function MyScheduleScreen({ navigation }) {
@@ -66,6 +67,7 @@ export default function MyScheduleScreen({ navigation }) {
         header={
           <>
             <RefusedBanner onReview={() => navigation.navigate('Uploads')} />
+            <StrandedDrafts />
             {lead && <LeadJob job={lead} />}
             {!lead && rows.length > 0 && (
               <LeadCard

@@ -1,4 +1,9 @@
-import { dropSlot, layOutBlocks, MINUTE_HEIGHT } from '../geometry';
+import {
+  columnWidthFor,
+  dropSlot,
+  layOutBlocks,
+  MINUTE_HEIGHT,
+} from '../geometry';
 
 const job = (time, durationMin) => ({
   technicianId: 'amira',
@@ -63,4 +68,13 @@ test.each([
   expect(
     dropSlot({ from: 540, columnWidth: 100, columnCount: 3, ...movement }),
   ).toEqual(slot);
+});
+
+test('with more columns than fit, the edge of the screen cuts through one', () => {
+  const columns = Array(30).fill({ day: '2027-01-07' });
+
+  const shown =
+    332 / columnWidthFor([], { columns, viewportWidth: 332, timeZone: 'UTC' });
+
+  expect(shown % 1).toBeGreaterThan(0.1);
 });

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import usePullToRefresh from '../../../components/usePullToRefresh';
 import {
   columnWidthFor,
   GRID_HEIGHT,
@@ -43,6 +44,7 @@ export default function PlanningGrid({
   const drag = useDrag({ columnWidth, columnCount: columns.length });
   const { across, down, scrollX } = drag;
   const [height, setHeight] = useState(0);
+  const refreshControl = usePullToRefresh();
   const [lifted, setLifted] = useState(null);
   // Undefined while the finger is down, and null when the drag was called off.
   const [landing, setLanding] = useState(undefined);
@@ -94,6 +96,7 @@ export default function PlanningGrid({
       />
       <Animated.ScrollView
         ref={down}
+        refreshControl={refreshControl}
         scrollEnabled={!lifted}
         onLayout={measure}
         contentContainerStyle={styles.day}

@@ -10,16 +10,18 @@ import { editDraft, latestDraft } from '../steps';
 /** A job's `draft`, its queue `step`, its `photos`, and `edit(draft => changes)`. */
 export default function useDraft(jobId) {
   const { queue } = useWorkspace();
-  const job = useJob(jobId).currentData;
+  const known = useJob(jobId).currentData;
   const items = useSelector(selectQueueItems);
-  if (!job) return {};
 
   const itemWithId = id => items.find(item => item.id === id);
+  const step = itemWithId(stepId('draft', jobId));
+  const job = known ?? (step && { ...step.job, isTakenAway: true });
+  if (!job) return {};
+
   const photoWithId = id =>
     job.report?.photos.find(photo => photo.id === id) ??
     (itemWithId(id) && fileOfItem(itemWithId(id)));
 
-  const step = itemWithId(stepId('draft', jobId));
   const draft = latestDraft(job, step);
 
   return {

@@ -46,6 +46,14 @@ test('an old job stays in the sync only while it is open', async () => {
   ).toMatchObject([{ id: world.intervention.id }]);
 });
 
+test('an old job that was signed today stays in the sync', async () => {
+  const { technician } = await givenCompletedIntervention({
+    intervention: { start: new Date('2020-01-01') },
+  });
+
+  expect((await technician.get('/sync')).body.interventions).toHaveLength(1);
+});
+
 test('nothing changed is a 304', async () => {
   const { technician } = await givenCompletedIntervention();
   const etag = (await technician.get('/sync')).get('ETag');
