@@ -35,6 +35,6 @@ export function initialsOf(name) {
   return firstLetters.slice(0, 2).join('').toUpperCase();
 }
 
-/** "+44 7700 900123" for "+447700900123". */
+/** "+44 7700 900123" for "+447700900123", kept on one line. */
 export const formatPhone = number =>
-  number && formatIncompletePhoneNumber(number);
+  number && formatIncompletePhoneNumber(number).replaceAll(' ', '\u00a0');

@@ -15,7 +15,10 @@ function inter(weight) {
 
   // A glyph first met as part of an accented letter would lose its own character in later PDFs.
   for (const codePoint of font.characterSet) font.glyphForCodePoint(codePoint);
-  return font;
+
+  // Inter's contextual forms are slow to look up, and would print a typed "4x0.22" as "4×0.22".
+  const layout = font.layout.bind(font);
+  return Object.assign(font, { layout: text => layout(text, { calt: false }) });
 }
 
 // Parsed once a thread, since parsing takes longer than drawing a report.

@@ -8,20 +8,17 @@ const MARGIN = 40;
 const offsetOfHour = minute =>
   Math.max(0, topOf(minute - (minute % 60)) - MARGIN);
 
-/** When the first job that is still to do starts or, failing that, the first job. */
-function firstMinuteOfWork(blocks) {
+/** When the jobs that are still to do start or, with none left, when all of them do. */
+function startsOfWork(blocks) {
   const starting = blocks.filter(block => !block.isContinued);
   const toDo = starting.filter(block => isOpen(block.job));
-  const wanted = toDo.length > 0 ? toDo : starting;
 
-  return wanted.length > 0
-    ? Math.min(...wanted.map(block => block.from))
-    : null;
+  return (toDo.length > 0 ? toDo : starting).map(block => block.from);
 }
 
 /**
  * Opens the grid on the morning and on `firstColumn`, if one is given, and scrolls to
- * each new `page`'s work when that is out of sight.
+ * each new `page`'s work when all of it is out of sight.
  */
 export default function useWorkInView(
   { across, down, scrollY },
@@ -31,15 +28,17 @@ export default function useWorkInView(
   const isMeasured = height > 0;
 
   const showWork = useEffectEvent(() => {
-    const minute = firstMinuteOfWork(blocks);
+    const starts = startsOfWork(blocks);
     const showsWork = offset =>
-      minute === null ||
-      (topOf(minute) >= offset && topOf(minute) <= offset + height - MARGIN);
+      starts.length === 0 ||
+      starts
+        .map(topOf)
+        .some(top => top >= offset && top <= offset + height - MARGIN);
     if (hasShownAPage.current && showsWork(scrollY.get())) return;
 
     const morning = offsetOfHour(WORKING_DAY_STARTS);
     down.current.scrollTo({
-      y: showsWork(morning) ? morning : offsetOfHour(minute),
+      y: showsWork(morning) ? morning : offsetOfHour(Math.min(...starts)),
       animated: false,
     });
     hasShownAPage.current = Boolean(page);
