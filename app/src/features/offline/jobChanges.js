@@ -4,7 +4,7 @@ import { formatInstant } from '@zonebook/domain/time';
 function titleFor(before, after) {
   const wasOpen = Boolean(before) && isOpen(before);
 
-  // An overdue job leaves the snapshot as soon as its report arrives.
+  // A job signed days ago, with no signal since, leaves the snapshot as its report arrives.
   if (!after)
     return wasOpen && !before.signedOnPhone && 'Job taken off your schedule';
   if (after.status === 'cancelled') return wasOpen && 'Job cancelled';
