@@ -28,20 +28,20 @@ const lanAddress = () =>
 
 await exitUnlessPostgresAnswers();
 
-const stack = await startStack({
+const host = lan ? lanAddress() : '127.0.0.1';
+const apiUrl = `http://${host}:${PORTS.api}`;
+const settings = {
   databaseUrl: DEV_DATABASE_URL,
   storageDir: join(ROOT, '.data'),
   logger: createLogger({ level: 'warn' }),
-  host: lan ? lanAddress() : '127.0.0.1',
-  port: PORTS.api,
-});
+};
 
 const startExpo = (folder, port, ...options) =>
   spawn(process.execPath, [EXPO, 'start', '--port', port, ...options], {
     cwd: join(ROOT, folder),
     env: {
       ...process.env,
-      EXPO_PUBLIC_API_URL: stack.url,
+      EXPO_PUBLIC_API_URL: apiUrl,
       EXPO_OFFLINE: '1',
       BROWSER: 'none',
     },
@@ -57,17 +57,24 @@ process.on('exit', () => bundlers.forEach(bundler => bundler.kill()));
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
   process.on(signal, () => process.exit());
 
-adoptStack(stack);
+console.log('Starting Zonebook. The first start also builds the demo company.');
+
+// Seeding puts the clock back, so it has a server that nobody else can be using.
+const seeding = await startStack(settings);
+adoptStack(seeding);
 await seedOnce();
-await startJobs(stack.services);
+await seeding.stop();
+
+const { services } = await startStack({ ...settings, host, port: PORTS.api });
+await startJobs(services);
 
 console.log(`
 Zonebook is running. Ctrl-C stops it.
 
   Browser preview    http://localhost:${PORTS.preview}
-  Mail and SMS sent  ${stack.url}/dev/inbox
-  API                ${stack.url}
-  Metro, for a phone http://${lan ? lanAddress() : 'localhost'}:${PORTS.phone}
+  Mail and SMS sent  ${apiUrl}/dev/inbox
+  API                ${apiUrl}
+  Metro, for a phone http://${lan ? host : 'localhost'}:${PORTS.phone}
 
 Test logins, all with the password ${DEMO_PASSWORD}:
 
