@@ -65,8 +65,8 @@ function JobBlock({ block, drag, isLifted, onOpen, onLift, onRelease }) {
             job.technician.name,
             STATUS_LABELS[job.status],
           )}
-          onPress={() => onOpen(job)}
-          // A hold lifts the job, and must not also open it.
+          // Neither a drag nor a hold that goes nowhere may also open the job.
+          onPress={() => !isLifted && onOpen(job)}
           delayLongPress={HOLD_TO_LIFT_MS}
           onLongPress={() => {}}
           style={[styles.block, surface]}
