@@ -1,7 +1,7 @@
 // Every size, length, count and rate that Zonebook refuses to go past.
 
-const KB = 1024;
-const MB = 1024 * KB;
+export const KB = 1024;
+export const MB = 1024 * KB;
 const MINUTE = 60;
 const HOUR = 60 * MINUTE;
 

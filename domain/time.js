@@ -94,6 +94,8 @@ export const formatClock = minutes =>
     .map(part => String(part).padStart(2, '0'))
     .join(':');
 
+export const midnightOf = (day, timeZone) => instantAt(day, 0, timeZone);
+
 export const endOf = ({ start, durationMin }) => addMinutes(start, durationMin);
 
 /** "09:00 – 10:30". */

@@ -1,7 +1,5 @@
 import { formatIncompletePhoneNumber } from 'libphonenumber-js';
-
-const KB = 1024;
-const MB = 1024 * KB;
+import { KB, MB } from './limits.js';
 
 /** "1 system", "3 systems". */
 export const countOf = (count, singular, plural = `${singular}s`) =>

@@ -2,6 +2,8 @@ import { storable } from '@zonebook/domain/fields';
 import { create } from 'axios';
 
 const SILENCE_LIMIT_MS = 10_000;
+// The phone takes in bytes faster than a weak signal carries them, so progress comes in bursts.
+export const UPLOAD_SILENCE_LIMIT_MS = 60_000;
 
 export const UNREACHABLE = {
   status: 0,

@@ -1,3 +1,5 @@
+import { formatBytes } from '@zonebook/domain/words';
+
 /** A refusal that the caller can act on. Its message is shown to the user. */
 export class ApiError extends Error {
   constructor(status, code, message, fields) {
@@ -27,6 +29,9 @@ export const idInUse = () =>
   );
 
 export const tooLarge = message => new ApiError(413, 'too_large', message);
+
+export const fileTooLarge = maxBytes =>
+  tooLarge(`This file is over the limit of ${formatBytes(maxBytes)}.`);
 
 export const wrongType = message => new ApiError(415, 'wrong_type', message);
 

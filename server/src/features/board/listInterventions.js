@@ -1,6 +1,6 @@
 import { MAX_COUNT } from '@zonebook/domain/limits';
 import { STATUSES } from '@zonebook/domain/statuses';
-import { instantAt, shiftDay } from '@zonebook/domain/time';
+import { midnightOf, shiftDay } from '@zonebook/domain/time';
 import { and, eq, gte, inArray, isNotNull, lt, sql } from 'drizzle-orm';
 import { visibleInterventions } from '../../access/conditions.js';
 import { countsOf } from '../../db/grouping.js';
@@ -39,11 +39,13 @@ export async function listInterventions(
   member,
   { status, from, to, technicianId, cursor },
 ) {
-  const midnight = day => instantAt(day, 0, member.timeZone);
+  const { timeZone } = member;
   const page = pageBy(interventions.start, cursor, { descending: true });
   const matches = and(
-    from ? gte(interventions.start, midnight(from)) : undefined,
-    to ? lt(interventions.start, midnight(shiftDay(to, 1))) : undefined,
+    from ? gte(interventions.start, midnightOf(from, timeZone)) : undefined,
+    to
+      ? lt(interventions.start, midnightOf(shiftDay(to, 1), timeZone))
+      : undefined,
     technicianId && eq(interventions.technicianId, technicianId),
   );
   const onPage = db

@@ -1,22 +1,18 @@
 import { promisify } from 'node:util';
 import { MAX_BYTES, MAX_COUNT } from '@zonebook/domain/limits';
-import { formatBytes } from '@zonebook/domain/words';
 import multer from 'multer';
-import { ApiError, tooLarge } from '../../http/errors.js';
+import { ApiError, fileTooLarge } from '../../http/errors.js';
 
 /**
  * Reads a multipart form, streaming its `file` to disk, and calls `use(fields, received)`.
  * What `use` does not keep is gone by the time this returns.
  */
 export async function receiveForm({ storage, req, maxBytes }, use) {
-  const overLimit = tooLarge(
-    `This file is over the limit of ${formatBytes(maxBytes)}.`,
-  );
   if (
     req.get('Content-Length') >
     maxBytes + MAX_COUNT.formFields * MAX_BYTES.formField
   )
-    throw overLimit;
+    throw fileTooLarge(maxBytes);
 
   const readForm = multer({
     limits: {
@@ -38,7 +34,7 @@ export async function receiveForm({ storage, req, maxBytes }, use) {
   try {
     await promisify(readForm)(req, req.res);
   } catch (error) {
-    if (error.code === 'LIMIT_FILE_SIZE') throw overLimit;
+    if (error.code === 'LIMIT_FILE_SIZE') throw fileTooLarge(maxBytes);
     if (error.syscall) throw error;
     throw new ApiError(
       400,

@@ -1,4 +1,4 @@
-import { instantAt, shiftDay } from '@zonebook/domain/time';
+import { midnightOf, shiftDay } from '@zonebook/domain/time';
 import { and, eq } from 'drizzle-orm';
 import { inCompany } from '../../access/conditions.js';
 import { wholeList } from '../../db/paging.js';
@@ -8,9 +8,12 @@ import { selectInterventions } from '../interventions/summaries.js';
 import { occupies } from './availability.js';
 
 export async function listPlanning(db, member, { from, days, technicianId }) {
-  const midnight = day => instantAt(day, 0, member.timeZone);
+  const { timeZone } = member;
   const isShown = and(
-    occupies(midnight(from), midnight(shiftDay(from, days))),
+    occupies(
+      midnightOf(from, timeZone),
+      midnightOf(shiftDay(from, days), timeZone),
+    ),
     technicianId && eq(interventions.technicianId, technicianId),
   );
 

@@ -8,6 +8,14 @@ import { handOver } from '../planning/changeIntervention.js';
 import { completeIntervention } from './completeIntervention.js';
 import { getReport } from './readReports.js';
 
+async function requireSignedReport(db, member, id) {
+  const report = await requireReport(db, member, id);
+  if (!report.submittedAt)
+    throw conflict('not_signed', 'This report is not signed yet.');
+
+  return report;
+}
+
 export async function acceptReport(db, member, id) {
   await db.transaction(async tx => {
     const { interventionId } = await requireReport(tx, member, id);
@@ -15,9 +23,7 @@ export async function acceptReport(db, member, id) {
       lock: true,
     });
 
-    const report = await requireReport(tx, member, id);
-    if (!report.submittedAt)
-      throw conflict('not_signed', 'This report is not signed yet.');
+    const report = await requireSignedReport(tx, member, id);
     if (report.number) return;
 
     if (report.technicianId !== intervention.technicianId) {
@@ -35,9 +41,7 @@ export async function acceptReport(db, member, id) {
 
 /** Takes a held report off the managers' banner. It is kept, and can still be accepted. */
 export async function dismissReport({ db, clock }, member, id) {
-  const report = await requireReport(db, member, id);
-  if (!report.submittedAt)
-    throw conflict('not_signed', 'This report is not signed yet.');
+  await requireSignedReport(db, member, id);
 
   await db
     .update(reports)

@@ -1,5 +1,5 @@
 import { OPEN_STATUSES } from '@zonebook/domain/statuses';
-import { dayOf, instantAt, shiftDay } from '@zonebook/domain/time';
+import { dayOf, midnightOf, shiftDay } from '@zonebook/domain/time';
 import { and, eq, gte, inArray, or, sql } from 'drizzle-orm';
 import { unlessWithdrawn } from '../../access/conditions.js';
 import { distinct, groupBy } from '../../db/grouping.js';
@@ -48,7 +48,7 @@ async function loadFiles(db, member, systemIds) {
 }
 
 function isOpenOrRecent(db, { id, timeZone }, now) {
-  const yesterday = instantAt(shiftDay(dayOf(now, timeZone), -1), 0, timeZone);
+  const yesterday = midnightOf(shiftDay(dayOf(now, timeZone), -1), timeZone);
   const justSigned = db
     .select({ id: reports.interventionId })
     .from(reports)

@@ -2,12 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { FileStore } from '@tus/file-store';
 import { Server } from '@tus/server';
 import { MAX_BYTES } from '@zonebook/domain/limits';
-import { formatBytes } from '@zonebook/domain/words';
 import { eq } from 'drizzle-orm';
 import { requireRecord } from '../../access/records.js';
 import { uploads } from '../../db/schema/uploads.js';
 import { toApiError } from '../../http/answerErrors.js';
-import { ApiError, conflict, tooLarge } from '../../http/errors.js';
+import { ApiError, conflict, fileTooLarge } from '../../http/errors.js';
 import { createLocker } from './locker.js';
 
 const storeIn = storage => new FileStore({ directory: storage.resumableDir });
@@ -20,10 +19,7 @@ export const requireOwnUpload = (db, member, id) =>
   });
 
 function fromTusError(error) {
-  if (error.status_code === 413)
-    return tooLarge(
-      `This file is over the limit of ${formatBytes(MAX_BYTES.attachment)}.`,
-    );
+  if (error.status_code === 413) return fileTooLarge(MAX_BYTES.attachment);
   // tus answers 501 to an extension that we don't offer.
   if (error.status_code === 501)
     return new ApiError(400, 'upload_refused', error.body.trim());

@@ -1,5 +1,7 @@
 import { api, READ, WRITE } from '../../../store/api';
-import { formRequest } from '../../../store/http';
+import { formRequest, UPLOAD_SILENCE_LIMIT_MS } from '../../../store/http';
+
+const WAIT_FOR_GOOGLE_MS = 60_000;
 
 export const {
   useUpdateCompanyMutation,
@@ -20,7 +22,7 @@ export const {
       query: filePart => ({
         method: 'put',
         url: '/company/logo',
-        silenceLimitMs: 60_000,
+        silenceLimitMs: UPLOAD_SILENCE_LIMIT_MS,
         ...formRequest({}, filePart),
       }),
     }),
@@ -41,7 +43,7 @@ export const {
       query: data => ({
         method: 'post',
         url: '/company/calendar',
-        silenceLimitMs: 60_000,
+        silenceLimitMs: WAIT_FOR_GOOGLE_MS,
         data,
       }),
     }),

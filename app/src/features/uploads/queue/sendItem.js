@@ -1,10 +1,11 @@
 import { SIGNATURE_PREFIX } from '@zonebook/domain/reports';
-import { formRequest, UNREACHABLE } from '../../../store/http';
+import {
+  formRequest,
+  UNREACHABLE,
+  UPLOAD_SILENCE_LIMIT_MS,
+} from '../../../store/http';
 import { sendResumable } from './sendResumable';
 import { isLargeFile } from './turns';
-
-// The phone takes in bytes faster than a weak signal carries them, so progress comes in bursts.
-const SILENCE_LIMIT_MS = 60_000;
 
 const COPY_IS_GONE = {
   status: 410,
@@ -81,7 +82,7 @@ const TYPES = {
 export async function sendItem(item, tools) {
   const { send, isReceipt } = TYPES[item.type];
   const http = request =>
-    tools.http({ ...request, silenceLimitMs: SILENCE_LIMIT_MS });
+    tools.http({ ...request, silenceLimitMs: UPLOAD_SILENCE_LIMIT_MS });
 
   const { data } = await send(item, { ...tools, http });
   if (!data || !isReceipt(data, item)) throw UNREACHABLE;

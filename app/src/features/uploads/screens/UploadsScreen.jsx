@@ -1,4 +1,4 @@
-import { formatTime, instantAt } from '@zonebook/domain/time';
+import { formatTime, midnightOf } from '@zonebook/domain/time';
 import { formatBytes, joinFacts } from '@zonebook/domain/words';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -48,7 +48,7 @@ export default function UploadsScreen({ route }) {
   const items = useSelector(selectQueueItems);
   const unsent = useSelector(selectUnsent);
 
-  const midnight = instantAt(today, 0, timeZone);
+  const midnight = midnightOf(today, timeZone);
   const inState = state => items.filter(item => item.state === state);
   const sentToday = inState('done')
     .filter(item => item.sentAt >= midnight && !ledUpToAReport(item, items))
